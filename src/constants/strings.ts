@@ -25,6 +25,8 @@ export const DRAFT_NAMES = {
     copySuffix: ' copy',
 };
 
+export const PRESET_NAMES = { work: 'Work', study: 'Study', evening: 'Evening', sleep: 'Sleep' };
+
 export const INVALID = {
     nameBlank: 'Give this schedule a name.',
     nameTooLong: `Keep the name to ${NAME_MAX_LENGTH} characters or fewer.`,
@@ -41,4 +43,10 @@ export const INVALID = {
     dateInPast: 'That date has passed. Choose today or later.',
     dateTooFar: 'A pause lasts up to two years. For longer, turn the schedule off.',
     scheduleGone: 'That schedule no longer exists.',
+};
+
+export const PICKER_SHEET = {
+    title: 'Choose apps',
+    cancel: 'Cancel',
+    done: 'Done',
 };

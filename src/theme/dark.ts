@@ -13,4 +13,7 @@ export const DARK_PALETTE: Palette = {
     outline: '#90949C',
     hairline: '#565A60',
     switchOn: '#2FA85C',
+    switchThumb: '#FFFFFF',
+    scrim: '#141518B3',
+    shadow: '#00000033',
 };

@@ -12,4 +12,10 @@ export interface Palette {
     outline: string;
     hairline: string;
     switchOn: string;
+    switchThumb: string;
+    /** Lies over the blur behind a dialog, and is dark enough to do the job alone. */
+    scrim: string;
+    shadow: string;
 }
+
+export type Tone = 'ink' | 'inkSoft' | 'accent' | 'positive' | 'danger' | 'caution' | 'onFill';

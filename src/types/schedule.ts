@@ -57,4 +57,12 @@ export interface Terms extends Selection, BreakRule {
     strict: boolean;
 }
 
+export type Preset = 'work' | 'study' | 'evening' | 'sleep';
+
 export type ProFeature = 'schedules' | 'apps' | 'categories' | 'sites' | 'strict' | 'breakRule';
+
+/** The user's schedules, oldest first, and the tier that they run under. */
+export interface Setup {
+    schedules: Schedule[];
+    pro: boolean;
+}
