@@ -1,0 +1,23 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { parseScenario } from './format';
+import { playScenario } from './play';
+
+const folder = join(__dirname, '../scenarios');
+const files = readdirSync(folder, { recursive: true }).filter(file => file.endsWith('.json'));
+
+test.each(files)('%s', async file => {
+    const scenario = parseScenario(JSON.parse(readFileSync(join(folder, file), 'utf8')));
+    expect((await playScenario(scenario)).failures).toEqual([]);
+});
+
+test('a wrong expectation is reported by its step', async () => {
+    const steps = [{ at: '2027-02-01T10:00:00Z', do: 'open', app: 'a', expect: { shielded: true } }];
+    const { failures } = await playScenario(parseScenario({ zone: 'UTC', steps }));
+    expect(failures).toEqual(['Step 1 (open): shielded is false, not true']);
+});
+
+test('a timeline that goes back in time is refused', () => {
+    const steps = ['10:00', '09:00'].map(time => ({ at: `2027-02-01T${time}:00Z`, do: 'home' }));
+    expect(() => parseScenario({ zone: 'UTC', steps })).toThrow('steps.1: "at" goes back in time');
+});
