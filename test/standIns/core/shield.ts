@@ -109,6 +109,10 @@ export const spendBreak = (host: CoreHost, tokens: Selection): BreakResult => {
         return 'refused';
     }
     host.write(STORE_KEYS.ledger, JSON.stringify({ version: 1, schedules }));
-    reconcile(host);
+    try {
+        reconcile(host);
+    } catch {
+        // The break stands: the next tap or callback lifts the shield at no further charge.
+    }
     return 'granted';
 };
