@@ -1,0 +1,34 @@
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { ROOT } from '../project/tree';
+import { emptyBuildFolder, run } from './tools';
+
+const MOST_BYTECODE_BYTES = 4_000_000;
+
+const output = emptyBuildFolder('bundle');
+const [bundle, sourceMap, bytecode] = ['main.js', 'main.js.map', 'main.hbc'].map(file => path.join(output, file));
+
+const hermesc = path.join(
+    path.dirname(require.resolve('hermes-compiler/package.json')),
+    `hermesc/${process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'}/hermesc`,
+);
+
+// The same options as Xcode's "Bundle React Native code and images" phase.
+beforeAll(() => {
+    const options = '--platform ios --entry-file index.js --dev false --minify false'.split(' ');
+    run('npx', ['react-native', 'bundle', ...options, '--bundle-output', bundle, '--sourcemap-output', sourceMap]);
+});
+
+describe('the iOS release bundle', () => {
+    it('holds the real ports, and nothing from dev/ or test/', () => {
+        const { sources } = JSON.parse(readFileSync(sourceMap, 'utf8')) as { sources: string[] };
+        const files = sources.map(source => path.relative(ROOT, source));
+        expect(files).toEqual(expect.arrayContaining(['App.tsx', 'src/native/ports.ts']));
+        expect(files.filter(file => /^(dev|test)\//.test(file))).toEqual([]);
+    });
+
+    it('compiles to bytecode within its budget', () => {
+        run(hermesc, ['-emit-binary', '-O', '-w', '-out', bytecode, bundle]);
+        expect(statSync(bytecode).size).toBeLessThanOrEqual(MOST_BYTECODE_BYTES);
+    });
+});
