@@ -10,9 +10,15 @@ export interface BillingState {
     account: Ownership;
     /** The phone's own copy of that. */
     history: Ownership;
+    awaitingApproval: boolean;
 }
 
-export const freshBillingState = (): BillingState => ({ outcome: 'purchased', account: 'unknown', history: 'unknown' });
+export const freshBillingState = (): BillingState => ({
+    outcome: 'purchased',
+    account: 'unknown',
+    history: 'unknown',
+    awaitingApproval: false,
+});
 
 /** A store that charges nothing. */
 export const createLocalBilling = (state: BillingState, confirmPurchase: () => Promise<boolean>) => {
@@ -21,6 +27,7 @@ export const createLocalBilling = (state: BillingState, confirmPurchase: () => P
     const record = (ownership: Ownership) => {
         state.account = ownership;
         state.history = ownership;
+        state.awaitingApproval &&= ownership !== 'owned';
     };
 
     const announce = (ownership: Ownership) => {
@@ -39,6 +46,7 @@ export const createLocalBilling = (state: BillingState, confirmPurchase: () => P
             if (state.outcome === 'purchased') {
                 record('owned');
             }
+            state.awaitingApproval ||= state.outcome === 'pending';
             return state.outcome;
         },
 

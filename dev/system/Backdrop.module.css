@@ -1,0 +1,6 @@
+.backdrop {
+    position: absolute;
+    inset: 0;
+    backdrop-filter: blur(10px);
+    pointer-events: none;
+}
