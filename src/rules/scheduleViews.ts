@@ -60,7 +60,7 @@ export const viewSchedules = (enforced: Enforced[], facts: Facts): ScheduleView[
             paused: schedule.enabled && isPaused(schedule, local),
             skippableDate:
                 upcoming && (datesBack[(startOfDay(local) - startOfDay(upcoming.start)) / DAY_MINUTES] ?? null),
-            breaksPerDay: terms.breaksPerDay,
+            strict: terms.strict,
             breaksLeft: breaksLeft(schedule, terms, ledger, datesBack[0]),
             breakHistory: datesBack.map(date => breaksUsed(schedule, ledger, date)).reverse(),
             notApplied: pro || ifRunning(schedule.refundGrace, moment.now) ? [] : proFeaturesIn(schedule),

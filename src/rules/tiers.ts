@@ -2,7 +2,7 @@ import { FREE_APP_COUNT, FREE_BREAK_RULE } from '../constants/limits';
 import type { BreakRule, ProFeature, ScheduleDraft, Setup, Terms } from '../types/schedule';
 import { NO_ITEMS, without } from '../utils/selection';
 
-const BREAK_FIELDS = Object.keys(FREE_BREAK_RULE) as (keyof BreakRule)[];
+export const BREAK_FIELDS = Object.keys(FREE_BREAK_RULE) as (keyof BreakRule)[];
 const BLANK_TERMS: Terms = { ...NO_ITEMS, ...FREE_BREAK_RULE, strict: false };
 
 export const freeTerms = ({ appTokens }: Terms): Terms => ({

@@ -1,8 +1,6 @@
 import type { LocalDate } from '../types/time';
-import { DAY_MINUTES, startOfDate, weekdayOf, wrap } from '../utils/localTime';
+import { DAY_MINUTES, MONDAY_FIRST, startOfDate, weekdayOf, wrap } from '../utils/localTime';
 import { occurrenceOn, type PausableWindow } from './windows';
-
-export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
 /** In the order that they are drawn, so that strict lies on top. */
 const BAR_KINDS = ['paused', 'window', 'strict'] as const;

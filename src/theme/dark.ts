@@ -16,4 +16,5 @@ export const DARK_PALETTE: Palette = {
     switchThumb: '#FFFFFF',
     scrim: '#141518B3',
     shadow: '#00000033',
+    glow: '#58D68D4D',
 };

@@ -16,4 +16,5 @@ export const LIGHT_PALETTE: Palette = {
     switchThumb: '#FFFFFF',
     scrim: '#1E1E1E73',
     shadow: '#1E1E1E14',
+    glow: '#007A1F40',
 };

@@ -16,6 +16,7 @@ export interface Palette {
     /** Lies over the blur behind a dialog, and is dark enough to do the job alone. */
     scrim: string;
     shadow: string;
+    glow: string;
 }
 
 export type Tone = 'ink' | 'inkSoft' | 'accent' | 'positive' | 'danger' | 'caution' | 'onFill';

@@ -41,8 +41,8 @@ export interface ScheduleView {
     paused: boolean;
     /** The date to pause through to skip the running window, or the one still to come today. */
     skippableDate: LocalDate | null;
-    /** After the tier's limits: 0 for strict. */
-    breaksPerDay: number;
+    /** After the tier's limits. */
+    strict: boolean;
     breaksLeft: number;
     /** Breaks used on each of the last seven days, today last. */
     breakHistory: number[];

@@ -10,6 +10,9 @@ export const MINUTE_MS = 60_000;
 export const DAY_MINUTES = 1440;
 export const WEEK_MINUTES = 7 * DAY_MINUTES;
 
+/** Weekdays in the order that they are shown. */
+export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
 const EPOCH_WEEKDAY = dayjs.utc(0).day();
 
 export const wrap = (value: number, size: number): number => ((value % size) + size) % size;

@@ -1,0 +1,70 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { useBlocker } from '../context/BlockerContext';
+import { draftSchema } from '../rules/draft';
+import type { Navigator } from '../types/navigation';
+import type { ScheduleDraft } from '../types/schedule';
+
+type Field = keyof ScheduleDraft;
+
+export interface DraftForm {
+    draft: ScheduleDraft;
+    changed: boolean;
+    /** The first message for any of these fields, or for any at all when none is named. */
+    errorIn(...fields: Field[]): string | undefined;
+    update(changes: Partial<ScheduleDraft>): void;
+    /** As `update`, but changes that need Pro open the Paywall, and are applied only if it is bought. */
+    propose(changes: Partial<ScheduleDraft>): void;
+}
+
+const resolver = valibotResolver(draftSchema);
+
+export const useDraft = (initial: ScheduleDraft): DraftForm => {
+    const navigation = useNavigation<Navigator>();
+    const blocker = useBlocker();
+    const { watch, setValue, trigger, formState } = useForm({ defaultValues: initial, resolver });
+    const { errors, isDirty } = formState;
+    const awaitingPro = useRef<Partial<ScheduleDraft>>(null);
+
+    const update = useCallback(
+        (changes: Partial<ScheduleDraft>) => {
+            Object.entries(changes).forEach(([field, value]) => setValue(field as Field, value, { shouldDirty: true }));
+            // Some rules span fields, so the whole form is checked.
+            trigger();
+        },
+        [setValue, trigger],
+    );
+
+    useEffect(() => {
+        trigger();
+    }, [trigger]);
+
+    useFocusEffect(
+        useCallback(() => {
+            if (awaitingPro.current && blocker.getSnapshot()?.pro) {
+                update(awaitingPro.current);
+            }
+            awaitingPro.current = null;
+        }, [blocker, update]),
+    );
+
+    return {
+        draft: watch(),
+        changed: isDirty,
+        errorIn: (...fields) =>
+            (fields.length > 0 ? fields.map(field => errors[field]) : Object.values(errors)).find(Boolean)?.message,
+        update,
+        propose(changes) {
+            // Judged alone, or a refund in mid-edit would bar the very changes that make the draft free again.
+            const feature = blocker.proNeededFor({ ...initial, ...changes });
+            if (feature) {
+                awaitingPro.current = changes;
+                navigation.navigate('Paywall', { feature });
+            } else {
+                update(changes);
+            }
+        },
+    };
+};
