@@ -1,0 +1,73 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import Coffee from 'lucide-react-native/icons/coffee';
+import React, { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EDITOR } from '../constants/strings';
+import { useSnapshot } from '../context/BlockerContext';
+import type { DraftForm } from '../hooks/useDraft';
+import { BREAK_FIELDS } from '../rules/tiers';
+import { SPACE } from '../theme/tokens';
+import { breakRuleText, daysText, spelledWindowText } from '../utils/scheduleText';
+import BreakField from './BreakField';
+import DayChips from './DayChips';
+import ExpandingRow from './ExpandingRow';
+import ItemsRow from './ItemsRow';
+import NameField from './NameField';
+import StrictRow from './StrictRow';
+import TimeFields from './TimeFields';
+
+interface DraftFieldsProps {
+    form: DraftForm;
+}
+
+const DraftFields: React.FC<DraftFieldsProps> = ({ form }) => {
+    const { draft, errorIn, update } = form;
+    const uses24Hours = useSnapshot(snapshot => snapshot.uses24Hours);
+    const [openTitle, setOpenTitle] = useState<string>();
+    const breakError = errorIn(...BREAK_FIELDS);
+
+    const oneAtATime = (title: string) => ({
+        title,
+        expanded: openTitle === title,
+        onToggle: () => setOpenTitle(openTitle === title ? undefined : title),
+    });
+
+    return (
+        <View style={styles.fields}>
+            <NameField name={draft.name} error={errorIn('name')} onChange={name => update({ name })} />
+            <ItemsRow form={form} />
+            <ExpandingRow
+                {...oneAtATime(EDITOR.days)}
+                icon={CalendarDays}
+                summary={daysText(draft.days)}
+                error={errorIn('days')}>
+                <DayChips days={draft.days} onChange={days => update({ days })} />
+            </ExpandingRow>
+            <ExpandingRow
+                {...oneAtATime(EDITOR.time)}
+                icon={Clock}
+                summary={spelledWindowText(draft, uses24Hours)}
+                error={errorIn('startMin', 'endMin')}>
+                <TimeFields form={form} />
+            </ExpandingRow>
+            <ExpandingRow
+                {...oneAtATime(EDITOR.breaks)}
+                icon={Coffee}
+                summary={breakError ? undefined : breakRuleText(draft)}
+                error={breakError}
+                proOnly>
+                {BREAK_FIELDS.map(field => (
+                    <BreakField key={field} form={form} field={field} />
+                ))}
+            </ExpandingRow>
+            <StrictRow form={form} />
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    fields: { gap: SPACE.tight },
+});
+
+export default DraftFields;

@@ -1,0 +1,53 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import React from 'react';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useLook } from '../context/LookContext';
+import { SPACE } from '../theme/tokens';
+import Appear from './Appear';
+import Card from './Card';
+import Divider from './Divider';
+import FieldRow, { type FieldRowProps } from './FieldRow';
+import Glyph from './Glyph';
+import Problem from './Problem';
+import Tappable from './Tappable';
+
+interface ExpandingRowProps extends FieldRowProps {
+    /** Shown while the row is closed too. */
+    error?: string;
+    expanded: boolean;
+    onToggle(): void;
+}
+
+const ExpandingRow: React.FC<ExpandingRowProps> = ({ error, expanded, onToggle, children, ...face }) => {
+    const flip = {
+        transform: [{ rotate: expanded ? '180deg' : '0deg' }],
+        transitionProperty: 'transform',
+        transitionDuration: useLook().motionMs,
+    } as const;
+    return (
+        <Card flush edge={error ? 'danger' : 'hairline'}>
+            <Tappable aria-expanded={expanded} onPress={onToggle}>
+                <FieldRow {...face}>
+                    <Animated.View style={flip}>
+                        <Glyph icon={ChevronDown} tone="inkSoft" />
+                    </Animated.View>
+                </FieldRow>
+            </Tappable>
+            {!!error && <Problem text={error} style={styles.problem} />}
+            {expanded && (
+                <>
+                    <Divider />
+                    <Appear style={styles.controls}>{children}</Appear>
+                </>
+            )}
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    problem: { paddingHorizontal: SPACE.roomy, paddingBottom: SPACE.tight },
+    controls: { gap: SPACE.tight, paddingHorizontal: SPACE.base, paddingVertical: SPACE.tight },
+});
+
+export default ExpandingRow;

@@ -1,0 +1,70 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import React, { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { CARD, EDITOR, NOTICES } from '../constants/strings';
+import { useBlocker } from '../context/BlockerContext';
+import { useNotify } from '../context/NoticeContext';
+import { useAttempt } from '../hooks/useAttempt';
+import { useBusy } from '../hooks/useBusy';
+import { useCard } from '../hooks/useCard';
+import type { DraftForm } from '../hooks/useDraft';
+import { SPACE } from '../theme/tokens';
+import { itemsText } from '../utils/scheduleText';
+import { countItems } from '../utils/selection';
+import Card from './Card';
+import FieldRow from './FieldRow';
+import Glyph from './Glyph';
+import Problem from './Problem';
+import Tappable from './Tappable';
+
+interface ItemsRowProps {
+    form: DraftForm;
+}
+
+const ItemsRow: React.FC<ItemsRowProps> = ({ form: { draft, update, propose } }) => {
+    const blocker = useBlocker();
+    const attempt = useAttempt();
+    const notify = useNotify();
+    const voided = useCard(draft.id)?.schedule.needsRepick;
+
+    // Access can be revoked while the editor is open.
+    useEffect(() => {
+        if (voided) {
+            update({ needsRepick: true });
+        }
+    }, [update, voided]);
+
+    const [picking, handlePick] = useBusy(async () => {
+        const outcome = await blocker.pickItems(draft);
+        if (outcome.kind === 'failed') {
+            notify({ text: NOTICES.pickerFailed, kind: 'warning' });
+        } else if (outcome.kind === 'picked') {
+            const { selection, keptUntil: until } = outcome;
+            propose({ ...selection, needsRepick: false });
+            if (until !== null) {
+                await attempt(() => ({ kind: 'strict', until }));
+            }
+        }
+    });
+
+    return (
+        <Card flush>
+            <Tappable aria-busy={picking} onPress={handlePick}>
+                <FieldRow
+                    icon={LayoutGrid}
+                    title={EDITOR.chooseApps}
+                    summary={itemsText(countItems(draft)) || EDITOR.nothingChosen}>
+                    <Glyph icon={ChevronRight} tone="inkSoft" />
+                </FieldRow>
+            </Tappable>
+            {draft.needsRepick && <Problem text={CARD.needsRepick} tone="caution" style={styles.problem} />}
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    problem: { paddingHorizontal: SPACE.roomy, paddingBottom: SPACE.tight },
+});
+
+export default ItemsRow;
