@@ -5,6 +5,10 @@ import { emptyBuildFolder, run } from './tools';
 
 const MOST_BYTECODE_BYTES = 4_000_000;
 
+interface SourceMap {
+    sections: { map: { sources: string[] } }[];
+}
+
 const output = emptyBuildFolder('bundle');
 const [bundle, sourceMap, bytecode] = ['main.js', 'main.js.map', 'main.hbc'].map(file => path.join(output, file));
 
@@ -21,8 +25,8 @@ beforeAll(() => {
 
 describe('the iOS release bundle', () => {
     it('holds the real ports, and nothing from dev/ or test/', () => {
-        const { sources } = JSON.parse(readFileSync(sourceMap, 'utf8')) as { sources: string[] };
-        const files = sources.map(source => path.relative(ROOT, source));
+        const { sections } = JSON.parse(readFileSync(sourceMap, 'utf8')) as SourceMap;
+        const files = sections.flatMap(({ map }) => map.sources).map(source => path.relative(ROOT, source));
         expect(files).toEqual(expect.arrayContaining(['App.tsx', 'src/native/ports.ts']));
         expect(files.filter(file => /^(dev|test)\//.test(file))).toEqual([]);
     });
