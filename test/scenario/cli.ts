@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { parseScenario } from './format';
+import { readScenario } from './files';
 import { playScenario } from './play';
 
 const main = async () => {
@@ -14,11 +13,9 @@ const main = async () => {
     }
     const swift = values.swift ? await (await import('../standIns/core/swift')).startSwiftCore() : undefined;
 
-    const play = async (file: string) => {
-        // npm runs scripts from the project's root, and notes where it was called from.
-        const text = new TextDecoder().decode(readFileSync(resolve(process.env.INIT_CWD ?? '', file)));
-        return playScenario(parseScenario(JSON.parse(text)), swift?.createCore);
-    };
+    // npm runs scripts from the project's root, and notes where it was called from.
+    const play = async (file: string) =>
+        playScenario(readScenario(resolve(process.env.INIT_CWD ?? '', file)), swift?.createCore);
     for (const file of files) {
         const { observed, failures } = await play(file).catch(error => ({ observed: [], failures: [error.message] }));
         process.stdout.write(`${JSON.stringify({ file, observed, failures })}\n`);

@@ -1,14 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readScenario, SCENARIO_FILES } from './files';
 import { parseScenario } from './format';
 import { playScenario } from './play';
 
-const folder = join(__dirname, '../scenarios');
-const files = readdirSync(folder, { recursive: true }).filter(file => file.endsWith('.json'));
-
-test.each(files)('%s', async file => {
-    const scenario = parseScenario(JSON.parse(readFileSync(join(folder, file), 'utf8')));
-    expect((await playScenario(scenario)).failures).toEqual([]);
+test.each(SCENARIO_FILES)('$name', async ({ path }) => {
+    expect((await playScenario(readScenario(path))).failures).toEqual([]);
 });
 
 test('a wrong expectation is reported by its step', async () => {
