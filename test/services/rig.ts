@@ -1,12 +1,25 @@
 import { createBlocker } from '../../src/services/blocker';
+import type { ServicePorts } from '../../src/types/ports';
 import type { Schedule } from '../../src/types/schedule';
 import type { ScheduleView, Snapshot } from '../../src/types/snapshot';
 import { createPhone, freshPhoneState, type Phone, type PhoneOptions } from '../standIns/phone';
 import { at, draftWith } from '../rules/samples';
 
+type ReplacedCalls = { [Port in 'store' | 'screenTime' | 'billing']?: Partial<ServicePorts[Port]> };
+
+export const OK = { kind: 'ok' };
+
+export const failing = () => Promise.reject(new Error('No answer'));
+
 /** A cold launch on this phone, with short ways to act on the app and to look at it. Schedules go by their names. */
-export const launch = async (phone: Phone, ports = phone.ports) => {
-    const app = createBlocker(ports);
+export const launch = async (phone: Phone, replaced: ReplacedCalls = {}) => {
+    const { ports } = phone;
+    const app = createBlocker({
+        ...ports,
+        store: { ...ports.store, ...replaced.store },
+        screenTime: { ...ports.screenTime, ...replaced.screenTime },
+        billing: { ...ports.billing, ...replaced.billing },
+    });
     await app.start();
     const shown = () => app.getSnapshot() as Snapshot;
     const card = (id: string) => shown().cards.find(({ schedule }) => schedule.id === id) as ScheduleView;
@@ -48,4 +61,9 @@ export const install = async (schedules: Record<string, Partial<Schedule>> = {},
     }
     await phone.stayAwakeUntil(now);
     return session;
+};
+
+export const relaunch = ({ app, phone }: Session, replaced?: ReplacedCalls) => {
+    app.stop();
+    return launch(phone, replaced);
 };
