@@ -7,6 +7,7 @@ import { planMonitors, spansToWatch } from '../rules/wakeUps';
 import type { Refusal } from '../types/ports';
 import type { Schedule, Setup } from '../types/schedule';
 import { momentOf } from '../utils/localTime';
+import { succeeds } from './succeeds';
 import type { Survey, Workspace } from './workspace';
 
 /** Rejects with the registration still pending, so that the next refresh tries again. */
@@ -68,5 +69,10 @@ export const commit = async (
         await storage.book.save(survey.book);
         throw error;
     }
-    return registerSetup(space, survey, setup, restart).catch(() => 'unknown');
+    const refusal = await registerSetup(space, survey, setup, restart).catch(() => 'unknown' as const);
+    if (refusal === 'unauthorized' && !survey.reading.assumed) {
+        // The refusal has given a revocation away, which is stored like any other.
+        await succeeds(commit(space, { ...survey, reading: { ...survey.reading, authorization: 'denied' } }, book));
+    }
+    return refusal;
 };

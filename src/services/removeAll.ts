@@ -2,15 +2,10 @@ import { STORE_KEYS } from '../constants/storeKeys';
 import { planText } from '../rules/plan';
 import type { Leftover } from '../types/outcome';
 import { hasItems } from '../utils/selection';
+import { succeeds } from './succeeds';
 import type { Workspace } from './workspace';
 
 const UNDER_WAY = 'under way';
-
-const succeeds = (step: Promise<unknown>): Promise<boolean> =>
-    step.then(
-        () => true,
-        () => false,
-    );
 
 const recordRemoval = async ({ storage, clock }: Workspace): Promise<void> => {
     await storage.appState.discardIfUnreadable();

@@ -1,0 +1,5 @@
+export const succeeds = (step: Promise<unknown>): Promise<boolean> =>
+    step.then(
+        () => true,
+        () => false,
+    );
