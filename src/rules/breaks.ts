@@ -18,6 +18,13 @@ const unendedBreak = (schedule: Schedule, ledger: Ledger): Period | null => {
         : null;
 };
 
+export const breakUnderWay = (schedule: Schedule, ledger: Ledger, now: Instant): Period | null => {
+    const latest = unendedBreak(schedule, ledger);
+    const remaining = latest ? latest.until - now : 0;
+    // More than the longest break is left only when the clock was set back.
+    return remaining > 0 && remaining <= LONGEST_BREAK_MS ? latest : null;
+};
+
 /** A block, and the break that is lifting it. */
 export const standingAt = (
     enforced: Enforced,
@@ -25,10 +32,8 @@ export const standingAt = (
     moment: Moment,
 ): { block: Block | null; runningBreak: Period | null } => {
     const block = blockAt(enforced, moment);
-    const latest = block && block.terms.breaksPerDay > 0 ? unendedBreak(enforced.schedule, ledger) : null;
-    const remaining = latest ? latest.until - moment.now : 0;
-    // More than the longest break is left only when the clock was set back.
-    return { block, runningBreak: remaining > 0 && remaining <= LONGEST_BREAK_MS ? latest : null };
+    const allowsBreaks = block && block.terms.breaksPerDay > 0;
+    return { block, runningBreak: allowsBreaks ? breakUnderWay(enforced.schedule, ledger, moment.now) : null };
 };
 
 export const breaksUsed = (schedule: Schedule, ledger: Ledger, date: LocalDate): number =>

@@ -1,14 +1,17 @@
 import { IOS_CAPS } from '../constants/limits';
 import type { Limit } from '../types/outcome';
-import type { Schedule, TokenKind } from '../types/schedule';
-import type { Moment } from '../types/time';
+import type { Schedule, Setup, TokenKind } from '../types/schedule';
+import type { Instant, Moment } from '../types/time';
 import { DAY_MINUTES, toLocal, whenClockReaches } from '../utils/localTime';
 import { TOKEN_KINDS, unite } from '../utils/selection';
 import { utf8Length } from '../utils/text';
-import { blockAt, enforce, type Enforced } from './enforcement';
+import { breakUnderWay, type Ledger } from './breaks';
+import { blockAt, enforce, type Enforced, isLive } from './enforcement';
 import { planText, startNowEnds } from './plan';
 import { distinctTimes, spansToWatch } from './wakeUps';
 import { nextWindow, runningWindow, spanOf } from './windows';
+
+const ONE_SHOTS = 4;
 
 /** Who runs together at each window's start in an ordinary week. Pauses end, so they are ignored. */
 const weeklyCrowds = (enforced: Enforced[], changed: Schedule): Schedule[][] => {
@@ -53,6 +56,14 @@ const itemLimit = (schedules: Schedule[], changed: Schedule, moment: Moment): Li
         }
     }
     return null;
+};
+
+/** Each end of a break or a Start now takes a one-shot monitor, and one too many would leave another with none. */
+export const fitsOneShots = (setup: Setup, ledger: Ledger, now: Instant): boolean => {
+    const breakEnds = enforce(setup)
+        .filter(one => isLive(one, now))
+        .flatMap(({ schedule }) => breakUnderWay(schedule, ledger, now)?.until ?? []);
+    return new Set([...breakEnds, ...startNowEnds(setup.schedules).filter(end => end > now)]).size <= ONE_SHOTS;
 };
 
 /** Judges on Pro terms, since buying again brings kept items back with no Save to check them. */

@@ -35,6 +35,9 @@ export const enforce = (setup: Setup): Enforced[] => setup.schedules.map(schedul
 export const ifRunning = <P extends Period>(period: P | null, now: Instant): P | null =>
     period && isWithin(period, now) ? period : null;
 
+/** Whether it shields now or will later. */
+export const isLive = ({ weekly, override }: Enforced, now: Instant): boolean => !!(weekly || ifRunning(override, now));
+
 export const blockAt = ({ schedule, weekly, override }: Enforced, moment: Moment): Block | null => {
     const running = ifRunning(override, moment.now);
     // An override that runs out inside a window goes on to that window's end.

@@ -6,7 +6,7 @@ import type { Moment } from '../types/time';
 import { countItems, hasItems, memberOf, TOKEN_KINDS, unite, without } from '../utils/selection';
 import { type Ledger, standingAt } from './breaks';
 import { coverageBy } from './coverage';
-import { type Enforced, ifRunning } from './enforcement';
+import { type Enforced, ifRunning, isLive } from './enforcement';
 import { spansNamed, spansToWatch } from './wakeUps';
 
 export interface Comparison {
@@ -73,7 +73,7 @@ export const compareWithSystem = (
     moment: Moment,
 ): Comparison => {
     const { authorization, shields } = reading;
-    const live = enforced.filter(({ weekly, override }) => weekly || ifRunning(override, moment.now));
+    const live = enforced.filter(one => isLive(one, moment.now));
     if (authorization !== 'approved') {
         // Whatever iOS still lists, it enforces none of it.
         const shieldedNow = { apps: 0, categories: 0, domains: 0 };

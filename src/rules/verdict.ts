@@ -2,7 +2,7 @@ import type { Outcome } from '../types/outcome';
 import type { Schedule, Setup } from '../types/schedule';
 import type { LocalMinute, Moment } from '../types/time';
 import type { Ledger } from './breaks';
-import { limitPassed } from './capacity';
+import { fitsOneShots, limitPassed } from './capacity';
 import { enforceOne } from './enforcement';
 import { lockedUntil } from './strictLock';
 
@@ -38,6 +38,9 @@ export const admit = (situation: Situation, stored: Schedule | undefined, change
     const limit = limitPassed(situation.schedules, accepted.schedules, changed, situation.moment);
     if (limit) {
         return { kind: 'limit', limit };
+    }
+    if (!fitsOneShots({ ...situation, schedules: accepted.schedules }, situation.ledger, situation.moment.now)) {
+        return { kind: 'refused', refusal: 'tooMany' };
     }
     const until = lockOn(situation, changed);
     const locksLonger = until !== null && until > ((stored && lockOn(situation, stored)) ?? -Infinity);
