@@ -1,16 +1,17 @@
 import type { PurchaseActions } from '../types/blocker';
 import type { Ownership, PurchaseResult, RestoreResult } from '../types/ports';
 import { catchUp } from './catchUp';
+import { succeeds } from './succeeds';
 import type { Turns } from './turns';
 import type { Workspace } from './workspace';
 
 const recordOwnership = async (space: Workspace, pro: boolean): Promise<boolean> => {
     const { storage, billing, clock } = space;
     const { value: known, unreadable } = await storage.entitlement.load();
-    if (unreadable === 'newer') {
+    if (unreadable) {
         return false;
     }
-    if (unreadable || known.pro !== pro) {
+    if (known.pro !== pro) {
         await storage.entitlement.save({
             ...known,
             pro,
@@ -19,7 +20,7 @@ const recordOwnership = async (space: Workspace, pro: boolean): Promise<boolean>
             refunds: pro ? known.refunds : known.refunds + 1,
         });
         // The tier is stored, so a later refresh finishes this if it fails now.
-        await Promise.allSettled([catchUp(space, 'entitlement')]);
+        await succeeds(catchUp(space, 'entitlement'));
     }
     return true;
 };
