@@ -50,9 +50,10 @@ export const createBlocker = (ports: ServicePorts): Blocker => {
         },
 
         async removeAll() {
-            const hadUnreadableData = turns.getSnapshot()?.troubles.unreadable;
+            const before = turns.getSnapshot();
             const leftovers = await turns.take<Leftover[]>(() => removeAll(space), ['unconfirmed']);
-            if (hadUnreadableData) {
+            // An unreadable record of the purchase may have gone with the rest.
+            if (before?.troubles.unreadable || before?.pro !== turns.getSnapshot()?.pro) {
                 await purchases.checkOwnership();
             }
             return leftovers;

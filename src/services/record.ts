@@ -12,8 +12,8 @@ export interface Loaded<T> {
 export interface StoredRecord<T> {
     load(): Promise<Loaded<T>>;
     save(value: T): Promise<void>;
-    /** Deletes the record if its text can't be understood, but not if the store merely fails to answer. */
-    discardIfUnreadable(): Promise<void>;
+    /** Deletes text that can't be understood, and gives what then stands. Rejects if the store fails to answer. */
+    discardIfUnreadable(): Promise<T>;
 }
 
 const json = v.pipe(v.string(), v.parseJson());
@@ -58,9 +58,11 @@ export const createRecord = <T>(
         },
 
         async discardIfUnreadable() {
-            if ((await read()).unreadable) {
+            const { value, unreadable } = await read();
+            if (unreadable) {
                 await store.remove(key);
             }
+            return value;
         },
     };
 };

@@ -7,14 +7,14 @@ import type { Workspace } from './workspace';
 
 const UNDER_WAY = 'under way';
 
-const recordRemoval = async ({ storage, clock }: Workspace): Promise<void> => {
-    await storage.appState.discardIfUnreadable();
-    const { value, unreadable } = await storage.appState.load();
-    if (!unreadable) {
-        const lastRemoveAllAt = new Date(clock.now()).toISOString();
-        await storage.appState.save({ ...value, onboarded: true, lastRemoveAllAt });
-    }
+const recordRemoval = async ({ storage: { appState }, clock }: Workspace): Promise<void> => {
+    const lastRemoveAllAt = new Date(clock.now()).toISOString();
+    await appState.save({ ...(await appState.discardIfUnreadable()), onboarded: true, lastRemoveAllAt });
 };
+
+/** The rest of the note stays, since it tells the next launch that access was granted. */
+const forgetRefusals = async ({ storage: { registration } }: Workspace): Promise<void> =>
+    registration.save({ ...(await registration.discardIfUnreadable()), refusal: null, refusedIds: [] });
 
 /** Tries every step whatever fails, and reports what remains. It needs no readable data and no permission. */
 export const removeAll = async (space: Workspace): Promise<Leftover[]> => {
@@ -29,6 +29,7 @@ export const removeAll = async (space: Workspace): Promise<Leftover[]> => {
     }
     // The App Store still knows of a purchase whose record can't be read.
     erased.push(await succeeds(storage.entitlement.discardIfUnreadable()));
+    erased.push(await succeeds(forgetRefusals(space)));
     await succeeds(screenTime.clearAll());
     await succeeds(recordRemoval(space));
 
