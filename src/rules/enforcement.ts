@@ -49,10 +49,13 @@ export const blockAt = ({ schedule, weekly, override }: Enforced, moment: Moment
     return weekly && window ? { terms: weekly, endsAt: window.end } : null;
 };
 
-export const dropEndedOverrides = (schedule: Schedule, now: Instant): Schedule => {
-    const unlessEnded = (period: Period | null) => (period && period.until > now ? period : null);
-    const startedNow = unlessEnded(schedule.startedNow);
-    const refundGrace = unlessEnded(schedule.refundGrace);
+/** Overrides begin at once, so one lies ahead only when the clock has been set back. */
+export const hasOverrideAhead = ({ startedNow, refundGrace }: Schedule, now: Instant): boolean =>
+    [startedNow, refundGrace].some(period => period && period.from > now);
+
+export const dropIdleOverrides = (schedule: Schedule, now: Instant): Schedule => {
+    const startedNow = ifRunning(schedule.startedNow, now);
+    const refundGrace = ifRunning(schedule.refundGrace, now);
     return startedNow === schedule.startedNow && refundGrace === schedule.refundGrace
         ? schedule
         : { ...schedule, startedNow, refundGrace };

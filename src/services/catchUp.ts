@@ -1,5 +1,6 @@
 import { STORE_KEYS } from '../constants/storeKeys';
 import { closeSpentBreak } from '../rules/breaks';
+import { hasOverrideAhead } from '../rules/enforcement';
 import { planText } from '../rules/plan';
 import { applyRefund } from '../rules/refund';
 import type { ScheduleBook } from '../rules/storedSchedules';
@@ -37,6 +38,7 @@ export const catchUp = async (space: Workspace, cause?: 'repair' | 'entitlement'
         cause !== undefined ||
         book !== survey.book ||
         schedules.some((schedule, index) => schedule !== book.schedules[index]) ||
+        schedules.some(schedule => hasOverrideAhead(schedule, clock.now())) ||
         registration.pending ||
         registration.zone !== clock.zone() ||
         registration.granted !== (reading.authorization === 'approved') ||

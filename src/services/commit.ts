@@ -1,5 +1,5 @@
 import { STORE_KEYS } from '../constants/storeKeys';
-import { dropEndedOverrides, enforce } from '../rules/enforcement';
+import { dropIdleOverrides, enforce } from '../rules/enforcement';
 import { planText } from '../rules/plan';
 import { compareWithSystem } from '../rules/readBack';
 import type { ScheduleBook } from '../rules/storedSchedules';
@@ -58,7 +58,7 @@ export const commit = async (
     const { store, storage, clock } = space;
     const revoked = survey.registration.granted && survey.reading.authorization !== 'approved';
     const tidy = (schedule: Schedule) =>
-        dropEndedOverrides(revoked ? { ...schedule, needsRepick: true } : schedule, clock.now());
+        dropIdleOverrides(revoked ? { ...schedule, needsRepick: true } : schedule, clock.now());
     const setup = { schedules: book.schedules.map(tidy), pro: survey.entitlement.pro };
 
     await storage.registration.save({ ...survey.registration, pending: true });
