@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { appPage } from './appPage';
 import { panelPage } from './panelPage';
 import { phonePage } from './phonePage';
 import { injectSeed, type Seed } from './seed';
@@ -7,6 +8,7 @@ interface Fixtures {
     cleanConsole: void;
     /** Opens the preview on a phone that is already set up. */
     launch(seed?: Seed): Promise<void>;
+    app: ReturnType<typeof appPage>;
     phone: ReturnType<typeof phonePage>;
     panel: ReturnType<typeof panelPage>;
 }
@@ -18,7 +20,7 @@ export const test = base.extend<Fixtures>({
             page.on('pageerror', error => complaints.push(error.stack ?? error.message));
             page.on('console', message => {
                 if (['error', 'warning'].includes(message.type())) {
-                    complaints.push(`${message.text()} (${message.location().url})`);
+                    complaints.push(`${message.text().slice(0, 400)} (${message.location().url})`);
                 }
             });
             await provide();
@@ -31,6 +33,7 @@ export const test = base.extend<Fixtures>({
             await injectSeed(page, seed);
             await page.goto('/');
         }),
+    app: ({ page }, provide) => provide(appPage(page)),
     phone: ({ page }, provide) => provide(phonePage(page)),
     panel: ({ page }, provide) => provide(panelPage(page)),
 });

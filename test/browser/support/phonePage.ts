@@ -8,7 +8,8 @@ export const phonePage = (page: Page) => {
     const purchaseSheet = page.getByRole('dialog', { name: 'Confirm purchase' });
     const permissionPrompt = page.getByRole('alertdialog', { name: 'Access Screen Time' });
     const opened = (name: string) => page.getByRole('region', { name, exact: true });
-    const goHome = () => page.getByRole('button', { name: 'Go to home screen' }).click();
+    const homeIndicator = page.getByRole('button', { name: 'Go to home screen' });
+    const goHome = () => homeIndicator.click();
 
     const open = async (name: string) => {
         await goHome();
@@ -17,10 +18,12 @@ export const phonePage = (page: Page) => {
 
     return {
         launcher,
+        homeIndicator,
         shield,
         picker,
         purchaseSheet,
         permissionPrompt,
+        dimmedIcons: launcher.getByRole('button', { name: /, shielded$/ }),
         clock: page.getByRole('timer', { name: 'Phone clock' }),
         screenTimeSwitch: page.getByRole('switch', { name: 'Screen Time access' }),
         opened,
@@ -31,11 +34,16 @@ export const phonePage = (page: Page) => {
         takeBreak: () => shield.getByRole('button', { name: /^Take a \d+-min break$/ }).click(),
 
         /** Taps each line of the open picker, then Done. */
-        async pick(names: string[]) {
+        async finishPicking(names: string[]) {
             for (const name of names) {
                 await picker.getByRole('checkbox', { name, exact: true }).click();
             }
             await picker.getByRole('button', { name: 'Done' }).click();
+        },
+
+        async closeShield() {
+            await shield.getByRole('button', { name: 'Close app' }).click();
+            await expect(launcher).toBeVisible();
         },
 
         async expectShielded(name: string) {

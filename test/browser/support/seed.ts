@@ -13,6 +13,8 @@ import { createPhone, freshPhoneState, type Phone } from '../../standIns/phone';
 /** Endless Feed, Hot Takes and Group Chat. */
 export const THREE_APPS = APPS.slice(0, 3).map(({ name }) => name);
 
+export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+
 export interface Seed {
     /** On the phone's wall clock. The default is a Monday, 2030-01-07T10:00. */
     time?: string;
@@ -31,6 +33,11 @@ export interface Seed {
     /** Runs last, for anything else: a break, a pause, a fault. */
     prepare?(phone: Phone, app: Blocker): unknown;
 }
+
+/** One free schedule, in its window. */
+export const RUNNING: Seed = { schedules: [{}] };
+
+export const RUNNING_STRICT: Seed = { pro: true, schedules: [{ strict: true }] };
 
 const insist = (outcome: Outcome) => {
     if (outcome.kind !== 'ok') {
