@@ -9,13 +9,12 @@ import { breakUnderWay, type Ledger } from './breaks';
 import { blockAt, enforce, type Enforced, isLive } from './enforcement';
 import { planText, startNowEnds } from './plan';
 import { distinctTimes, spansToWatch } from './wakeUps';
-import { nextWindow, runningWindow, spanOf } from './windows';
+import { nextWindow, runningWindow, spanOf, unpaused } from './windows';
 
 const ONE_SHOTS = 4;
 
 /** Who runs together at each window's start in an ordinary week. Pauses end, so they are ignored. */
 const weeklyCrowds = (enforced: Enforced[], changed: Schedule): Schedule[][] => {
-    const unpaused = (schedule: Schedule) => ({ ...schedule, pausedThrough: null });
     const windows = enforced.filter(({ weekly }) => weekly).map(({ schedule }) => unpaused(schedule));
     const ownWindow = unpaused(changed);
     return [...new Set(windows.map(window => spanOf(window).start))]

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../types/time';
 import { DAY_MINUTES, MONDAY_FIRST, startOfDate, weekdayOf, wrap } from '../utils/localTime';
-import { occurrenceOn, type PausableWindow } from './windows';
+import { occurrenceOn, type PausableWindow, unpaused } from './windows';
 
 /** In the order that they are drawn, so that strict lies on top. */
 const BAR_KINDS = ['paused', 'window', 'strict'] as const;
@@ -36,10 +36,9 @@ export const weekRows = (windows: WeekWindow[], today: LocalDate): { weekday: nu
     const midnight = startOfDate(today);
     const barsAhead: Bar[][] = MONDAY_FIRST.map(() => []);
     for (const window of windows) {
-        const unpaused = { ...window, pausedThrough: null };
         for (let ahead = -1; ahead < 7; ahead++) {
             const day = midnight + ahead * DAY_MINUTES;
-            const occurrence = occurrenceOn(unpaused, day);
+            const occurrence = occurrenceOn(unpaused(window), day);
             if (occurrence) {
                 const kind = !occurrenceOn(window, day) ? 'paused' : window.strict ? 'strict' : 'window';
                 const end = occurrence.end - day;

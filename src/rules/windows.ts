@@ -15,6 +15,9 @@ export interface Occurrence {
 export const spanOf = ({ allDay, startMin, endMin }: WeeklyWindow): DailySpan =>
     allDay ? { start: 0, length: DAY_MINUTES } : { start: startMin, length: wrap(endMin - startMin, DAY_MINUTES) };
 
+export const unpaused = <W extends PausableWindow>(window: W): W =>
+    window.pausedThrough ? { ...window, pausedThrough: null } : window;
+
 const firstUnpausedDay = ({ pausedThrough }: PausableWindow): LocalMinute =>
     pausedThrough ? startOfDate(pausedThrough) + DAY_MINUTES : -Infinity;
 
@@ -49,5 +52,4 @@ export const upcomingWindow = (window: PausableWindow, local: LocalMinute): Occu
 
 /** A pause lasts through its last date, and through a night that starts on it. */
 export const isPaused = (window: PausableWindow, local: LocalMinute): boolean =>
-    !!window.pausedThrough &&
-    (runningWindow({ ...window, pausedThrough: null }, local)?.start ?? local) < firstUnpausedDay(window);
+    !!window.pausedThrough && (runningWindow(unpaused(window), local)?.start ?? local) < firstUnpausedDay(window);

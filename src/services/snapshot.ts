@@ -1,15 +1,25 @@
+import { EDGE_GRACE_MS } from '../constants/limits';
 import { enforce } from '../rules/enforcement';
-import { nextChange } from '../rules/nextChange';
-import { compareWithSystem } from '../rules/readBack';
+import { nextChange, nextWakeUp } from '../rules/nextChange';
+import { compareWithSystem, type Comparison } from '../rules/readBack';
 import { overviewOf, viewSchedules } from '../rules/scheduleViews';
 import type { Clock } from '../types/ports';
 import type { Snapshot } from '../types/snapshot';
-import type { Instant } from '../types/time';
+import type { Instant, Moment } from '../types/time';
 import { dateOf, momentOf, toLocal } from '../utils/localTime';
 import type { Survey } from './workspace';
 
 /** How soon to look again while iOS lags behind an edge. */
 const LAG_RECHECK_MS = 2_000;
+
+/** When iOS may have put the shields right by itself. */
+const recheckAt = ({ lagging, status }: Comparison, monitors: string[], moment: Moment): Instant => {
+    if (lagging) {
+        return moment.now + LAG_RECHECK_MS;
+    }
+    const shieldsDiffer = status.mismatches.some(({ reason }) => reason !== 'notRegistered');
+    return shieldsDiffer ? nextWakeUp(monitors, moment) + EDGE_GRACE_MS : Infinity;
+};
 
 export const takeSnapshot = (survey: Survey, clock: Clock): { snapshot: Snapshot; staleAt: Instant } => {
     const { book, entitlement, appState, registration, ledger, reading, unreadable, lastWakeUp } = survey;
@@ -41,6 +51,6 @@ export const takeSnapshot = (survey: Survey, clock: Clock): { snapshot: Snapshot
             },
             lastWakeUp: lastWakeUp === null ? null : toLocal(moment, lastWakeUp),
         },
-        staleAt: Math.min(nextChange(cards, moment), comparison.lagging ? moment.now + LAG_RECHECK_MS : Infinity),
+        staleAt: Math.min(nextChange(cards, moment), recheckAt(comparison, reading.monitors, moment)),
     };
 };
