@@ -67,4 +67,6 @@ export const judgeResume = (situation: Situation, stored: Schedule): Verdict =>
     admit(situation, stored, { ...stored, pausedThrough: null });
 
 export const judgeEndBreak = (situation: Situation, stored: Schedule): Verdict =>
-    accept(situation, endBreak(stored, situation.ledger, situation.moment.now));
+    situation.ledger
+        ? accept(situation, endBreak(stored, situation.ledger, situation.moment.now))
+        : { kind: 'storageFailed' };

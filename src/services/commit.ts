@@ -66,8 +66,11 @@ export const commit = async (
     try {
         await store.write(STORE_KEYS.plan, planText(setup, clock.uses24Hours()));
     } catch (error) {
-        await storage.book.save(survey.book);
-        throw error;
+        if (await succeeds(storage.book.save(survey.book))) {
+            throw error;
+        }
+        // It can't be undone either, so it stands as a change cut short.
+        return 'unknown';
     }
     const refusal = await registerSetup(space, survey, setup, restart).catch(() => 'unknown' as const);
     if (refusal === 'unauthorized' && !survey.reading.assumed) {

@@ -16,6 +16,7 @@ import { byKind, NO_ITEMS } from '../utils/selection';
 import { bookAfterRefund } from './catchUp';
 import { commit } from './commit';
 import { finishInterruptedRemoval } from './removeAll';
+import { succeeds } from './succeeds';
 import type { Turns } from './turns';
 import type { Workspace } from './workspace';
 
@@ -43,14 +44,15 @@ const applyChange = async (
         return verdict;
     }
 
-    const refusal = await commit(space, survey, { ...book, schedules: verdict.schedules });
+    const changed = { ...book, schedules: verdict.schedules };
+    const refusal = await commit(space, survey, changed);
     const endsBefore = startNowEnds(book.schedules);
     const newEnd = startNowEnds(verdict.schedules).find(end => !endsBefore.includes(end));
     if (refusal && newEnd) {
-        const after = await space.survey();
+        const { reading } = await space.survey();
+        const started = { ...survey, book: changed, reading };
         // A schedule that iOS refuses is kept for Repair, but a Start now that could not end is taken back.
-        if (!after.reading.oneShotEnds.includes(newEnd)) {
-            await commit(space, after, book);
+        if (!reading.oneShotEnds.includes(newEnd) && (await succeeds(commit(space, started, book)))) {
             return { kind: 'refused', refusal };
         }
     }
