@@ -33,7 +33,7 @@ export const startSwiftProcess = async (name: string) => {
     const exited = once(child, 'exit');
     const stopped = () => new Error(`${name} stopped:\n${fs.readFileSync(errors, 'utf8')}`);
 
-    const buffer = Buffer.alloc(1 << 16);
+    const buffer = Buffer.alloc(65_536);
     let failure: Error | undefined;
     const readLine = (): string => {
         let line = Buffer.alloc(0);
