@@ -4,8 +4,6 @@ import { KIT_PRODUCTS } from '../project/checks/contents';
 import { filesOf, readTree, ROOT, textOf } from '../project/tree';
 import { emptyBuildFolder, run } from './tools';
 
-const HARNESSES = ['test/swift', 'test/swift-app'];
-
 const tree = readTree();
 const page = readFileSync(path.join(ROOT, 'docs/building.md'), 'utf8');
 const glue = [...page.matchAll(/^\| `ios\/(\S+\.swift)` +\| +(\d+) /gm)].map(([, file, lines]) => ({
@@ -28,9 +26,9 @@ const compiledBy = (harness: string): string[] =>
         .targets.flatMap(target => target.sources.map(source => path.resolve(ROOT, harness, target.path, source)))
         .map(file => path.relative(path.join(ROOT, 'ios'), realpathSync(file)));
 
-describe('the Swift that no harness compiles', () => {
+describe('the Swift that the harness does not compile', () => {
     it('is exactly what docs/building.md lists', () => {
-        const compiled = HARNESSES.flatMap(compiledBy);
+        const compiled = compiledBy('test/swift');
         const rest = filesOf(tree, /(?<!\/Package)\.swift$/).filter(file => !compiled.includes(file));
         expect(rest.sort()).toEqual(glue.map(({ file }) => file).sort());
     });
