@@ -5,8 +5,11 @@ import { DAY_MINUTES, minuteOfDay, toLocal } from '../utils/localTime';
 import { type Enforced, ifRunning } from './enforcement';
 import { spanOf } from './windows';
 
-/** In the order that spare slots go to them. The first two mend a lost callback; the rest outlast an outage. */
-const ECHO_DELAYS = [1, 5, 35, 15, 90, 180];
+/**
+ * Minutes, in the order that spare slots are assigned. The first two recover from a lost callback, and the rest from
+ * an outage. Some are hours long, since the callbacks of a whole night arrive together at the first pick-up.
+ */
+const ECHO_DELAYS = [1, 5, 60, 180, 30, 360, 120, 480];
 const PADDED_LENGTH = IOS_CAPS.shortestMonitorMinutes + 1;
 const FEWEST_PACKED_TIMES = 8;
 
