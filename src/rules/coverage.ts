@@ -21,18 +21,22 @@ export const coverageBy = (monitors: DailySpan[]): ((span: DailySpan) => boolean
             .join();
 
     const reaches = new Map<string, { first: number; last: number }>();
-    const stretches = edges.slice(1).map((end, index) => {
+    const reachAfterEdge = edges.slice(1).map((end, index) => {
         const start = edges[index];
         const running = runningAt(start);
         const reach = reaches.get(running) ?? { first: start, last: end };
         reach.last = end;
         reaches.set(running, reach);
-        return { start, end, reach };
+        return reach;
     });
 
     return ({ start, length }) => {
         const end = start + length;
-        const inside = stretches.filter(stretch => stretch.start < end && stretch.end > start);
-        return inside.length > 0 && inside.every(({ reach }) => reach.first >= start && reach.last <= end);
+        const startIndex = edges.indexOf(start);
+        const endIndex = edges.indexOf(end);
+        if (startIndex < 0 || endIndex < 0) {
+            return false;
+        }
+        return reachAfterEdge.slice(startIndex, endIndex).every(({ first, last }) => first >= start && last <= end);
     };
 };

@@ -8,9 +8,9 @@ import { byKind, hasItems, NO_ITEMS } from '../utils/selection';
 import { cleanName, fitsNameLimit, isVisible } from './scheduleName';
 
 export const wholeNumber = (min: number, max: number, message?: string) =>
-    v.pipe(
-        v.number(message),
-        v.check(value => Number.isInteger(value) && value >= min && value <= max, message),
+    v.custom<number>(
+        value => typeof value === 'number' && Number.isInteger(value) && value >= min && value <= max,
+        message,
     );
 
 const breakField = (field: keyof BreakRule) =>
@@ -18,8 +18,9 @@ const breakField = (field: keyof BreakRule) =>
 
 const timeOfDay = v.pipe(wholeNumber(0, DAY_MINUTES - 1, INVALID.time), v.multipleOf(TIME_STEP_MINUTES, INVALID.time));
 
+// `v.array` allocates a result per item, and a launch may check 30,000 tokens.
 const tokens = v.pipe(
-    v.array(v.string()),
+    v.custom<string[]>(list => Array.isArray(list) && list.every(token => typeof token === 'string')),
     v.transform(list => [...new Set(list)]),
 );
 

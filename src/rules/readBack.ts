@@ -2,9 +2,9 @@ import { EDGE_GRACE_MS, LOOK_AHEAD_MS } from '../constants/limits';
 import type { SystemReading } from '../types/ports';
 import type { Selection, Terms } from '../types/schedule';
 import type { Mismatch, MismatchReason, SystemStatus } from '../types/snapshot';
-import type { Moment } from '../types/time';
+import type { Moment, Period } from '../types/time';
 import { countItems, hasItems, memberOf, TOKEN_KINDS, unite, without } from '../utils/selection';
-import { type Ledger, standingAt } from './breaks';
+import { breakUnderWay, type Ledger, standingAt } from './breaks';
 import { coverageBy } from './coverage';
 import { type Enforced, ifRunning, isLive } from './enforcement';
 import { spansNamed, spansToWatch } from './wakeUps';
@@ -20,16 +20,13 @@ const flag = (flagged: Enforced[], reason: MismatchReason): Mismatch[] =>
 
 const registeredAmong = (live: Enforced[], ledger: Ledger, reading: SystemReading, moment: Moment): Set<Enforced> => {
     const isCovered = coverageBy(spansNamed(reading.monitors));
-    const oneShotsOf = (one: Enforced) => [
-        ifRunning(one.override, moment.now) && ifRunning(one.schedule.startedNow, moment.now),
-        standingAt(one, ledger, moment).runningBreak,
-    ];
+    const isArmed = (period: Period | null) => !period || reading.oneShotEnds.includes(period.until);
+    const isStartNowArmed = ({ override, schedule }: Enforced) =>
+        !ifRunning(override, moment.now) || isArmed(ifRunning(schedule.startedNow, moment.now));
+    const isBreakArmed = (one: Enforced) =>
+        isArmed(breakUnderWay(one.schedule, ledger, moment.now)) || !standingAt(one, ledger, moment).runningBreak;
     return new Set(
-        live.filter(
-            one =>
-                spansToWatch(one, moment).every(isCovered) &&
-                oneShotsOf(one).every(period => !period || reading.oneShotEnds.includes(period.until)),
-        ),
+        live.filter(one => spansToWatch(one, moment).every(isCovered) && isStartNowArmed(one) && isBreakArmed(one)),
     );
 };
 
@@ -42,13 +39,18 @@ const compareShields = (enforced: Enforced[], ledger: Ledger, shields: Selection
         });
     };
     const itemsOf = (terms: (Terms | undefined)[]) => unite([...new Set(terms)].filter(one => one !== undefined));
-    const [before, current, ahead] = [-EDGE_GRACE_MS, 0, LOOK_AHEAD_MS].map(shieldingAfter);
+    const current = shieldingAfter(0);
+    const expected = itemsOf(current);
+    const extra = without(shields, expected);
+    if (!hasItems(extra) && !hasItems(without(expected, shields))) {
+        return { mismatches: [], lagging: false };
+    }
 
+    const [before, ahead] = [-EDGE_GRACE_MS, LOOK_AHEAD_MS].map(shieldingAfter);
     const isShielded = memberOf(shields);
     const isUp = (terms?: Terms) => TOKEN_KINDS.every(kind => (terms?.[kind] ?? []).every(t => isShielded(kind, t)));
     const missing = enforced.filter((_, index) => [before, current, ahead].every(terms => !isUp(terms[index])));
 
-    const extra = without(shields, itemsOf(current));
     const unexpected = hasItems(extra) ? without(extra, itemsOf([...before, ...ahead])) : extra;
     const isUnexpected = memberOf(unexpected);
     const stuck = (hasItems(unexpected) ? enforced : []).filter(

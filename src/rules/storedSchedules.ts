@@ -25,15 +25,14 @@ const runningStateSchema = v.object({
     breakEndedAt: v.nullable(instant),
 });
 
-const anyObject = v.looseObject({});
+const isRecord = (value: unknown): value is Record<string, unknown> =>
+    typeof value === 'object' && value !== null && !Array.isArray(value);
 
 /** The table is rebuilt at each write, so a damaged record needs its tokens spelled out too. */
 const withTokens = (record: unknown, table: string[]): unknown => {
     const spellOut = (list: unknown) =>
         Array.isArray(list) ? list.map(item => (typeof item === 'number' ? (table[item] ?? null) : item)) : list;
-    return v.is(anyObject, record) && !Array.isArray(record)
-        ? { ...record, ...byKind(kind => spellOut(record[kind])) }
-        : record;
+    return isRecord(record) ? { ...record, ...byKind(kind => spellOut(record[kind])) } : record;
 };
 
 export const scheduleBookSchema = v.pipe(

@@ -3,8 +3,11 @@ export const createTokenTable = () => {
     const positions = new Map<string, number>();
     return {
         positionOf: (token: string): number => {
-            const position = positions.get(token) ?? positions.size;
-            positions.set(token, position);
+            let position = positions.get(token);
+            if (position === undefined) {
+                position = positions.size;
+                positions.set(token, position);
+            }
             return position;
         },
         tokens: (): string[] => [...positions.keys()],

@@ -3,7 +3,7 @@ import { STORE_KEYS } from '../../../src/constants/storeKeys';
 import { byKind } from '../../../src/utils/selection';
 import type { CoreHost } from './contract';
 import { holdsAt } from './holds';
-import { decodeLedger, decodePlan, positionsIn } from './stored';
+import { collectPositions, decodeLedger, decodePlan } from './stored';
 
 const MOST_PASSES = 4;
 
@@ -14,10 +14,10 @@ export const reconcile = (host: CoreHost, { stamp = false } = {}): void => {
     for (let pass = 0; pass < MOST_PASSES; pass++) {
         const plan = decodePlan(planText);
         const moment = { now: host.now() + LOOK_AHEAD_MS, offsetAt: host.offsetAt };
-        const holds = holdsAt({ plan, ledger: decodeLedger(ledgerText) }, moment);
+        const heldTerms = holdsAt({ plan, ledger: decodeLedger(ledgerText) }, moment).map(hold => hold.terms);
         host.writeShields(
             byKind(kind =>
-                [...new Set(holds.flatMap(hold => positionsIn(hold.terms[kind])))]
+                collectPositions(heldTerms, kind)
                     .sort((a, b) => a - b)
                     // Travel can make blocks meet that did not at Save, and one item too many would shield none.
                     .slice(0, IOS_CAPS.itemsAtOnce)

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { STORE_KEYS } from '../../../src/constants/storeKeys';
 import { ledgerSchema } from '../../../src/rules/storedShapes';
 import type { BreakLedger, Plan, PlanTerms } from '../../../src/types/plan';
+import type { TokenKind } from '../../../src/types/schedule';
 import { byKind, TOKEN_KINDS } from '../../../src/utils/selection';
 import type { CoreHost } from './contract';
 
@@ -44,8 +45,18 @@ const planSchema = v.object({
 
 export const positionsIn = (list: string): number[] => (list === '' ? [] : list.split(' ').map(Number));
 
-const fitsTable = (plan: Plan, planTerms?: PlanTerms) =>
-    !planTerms || TOKEN_KINDS.every(kind => positionsIn(planTerms[kind]).every(at => at < plan.tokens[kind].length));
+/** The distinct positions in these terms' lists of one kind. */
+export const collectPositions = (allTerms: PlanTerms[], kind: TokenKind): number[] => {
+    const lists = new Set(allTerms.map(planTerms => planTerms[kind]));
+    return [...new Set([...lists].flatMap(positionsIn))];
+};
+
+const fitsTable = (plan: Plan) => {
+    const allTerms = plan.entries
+        .flatMap(({ weekly, override }) => [weekly?.terms, override?.terms])
+        .filter(planTerms => planTerms !== undefined);
+    return TOKEN_KINDS.every(kind => collectPositions(allTerms, kind).every(at => at < plan.tokens[kind].length));
+};
 
 let latest: { text: string; plan: Plan } | undefined;
 
@@ -56,11 +67,7 @@ export const decodePlan = (text: string | null): Plan => {
     }
     if (latest?.text !== text) {
         const plan: Plan = v.parse(planSchema, JSON.parse(text));
-        const sound = plan.entries.every(
-            ({ weekly, override }) =>
-                (weekly || override) && fitsTable(plan, weekly?.terms) && fitsTable(plan, override?.terms),
-        );
-        if (!sound) {
+        if (!plan.entries.every(({ weekly, override }) => weekly || override) || !fitsTable(plan)) {
             throw new Error('A plan entry is empty or points outside the token table');
         }
         latest = { text, plan };
@@ -68,13 +75,20 @@ export const decodePlan = (text: string | null): Plan => {
     return latest.plan;
 };
 
+const ledgerTextSchema = v.pipe(v.string(), v.parseJson(), ledgerSchema);
+
+let latestLedger: { text: string; records: BreakLedger[] | null } | undefined;
+
 /** A missing ledger is empty. An unreadable one is null: no break runs, and none is offered. */
 export const decodeLedger = (text: string | null): BreakLedger[] | null => {
     if (text === null) {
         return [];
     }
-    const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), ledgerSchema), text);
-    return parsed.success ? parsed.output.schedules : null;
+    if (latestLedger?.text !== text) {
+        const parsed = v.safeParse(ledgerTextSchema, text);
+        latestLedger = { text, records: parsed.success ? parsed.output.schedules : null };
+    }
+    return latestLedger.records;
 };
 
 export const readStored = (host: CoreHost) => ({
