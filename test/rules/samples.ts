@@ -1,4 +1,5 @@
 import { blankDraft } from '../../src/rules/draft';
+import type { Situation } from '../../src/rules/verdict';
 import type { Schedule, ScheduleDraft } from '../../src/types/schedule';
 import type { Moment } from '../../src/types/time';
 
@@ -17,6 +18,9 @@ export const at = (dayAndTime: string): number => {
 export const localAt = (dayAndTime: string): number => at(dayAndTime) / MINUTE;
 
 export const inUtc = (now: number): Moment => ({ now, offsetAt: () => 0 });
+
+/** The instant at which a clock in UTC reads what this moment's wall clock does. */
+export const getWallTime = ({ now, offsetAt }: Moment): number => now + offsetAt(now) * MINUTE;
 
 /** "22:00-06:00" */
 export const hours = (range: string) => {
@@ -46,4 +50,14 @@ export const scheduleWith = (fields: Partial<Schedule> = {}): Schedule => ({
     refundGrace: null,
     breakEndedAt: null,
     ...fields,
+});
+
+/** A Pro user who has granted access and confirms every lock. */
+export const createSituation = (schedules: Schedule[], moment: Moment): Situation => ({
+    schedules,
+    moment,
+    pro: true,
+    ledger: new Map(),
+    permitted: true,
+    confirmed: true,
 });
