@@ -26,6 +26,39 @@ test('the history counts each break on the day that it began, for seven days', a
     expect(card('Work')).toMatchObject({ breakHistory: [0, 1, 0, 0, 0, 3, 0], breaksLeft: 3 });
 });
 
+describe('today in the history', () => {
+    test('keeps its breaks when the schedule turns strict, and counts no refused tap', async () => {
+        const { phone, save, card } = await install({ Work: {} });
+        await takeBreak(phone, 'Mon 10:00');
+        await save('Work', { strict: true });
+        await takeBreak(phone, 'Mon 11:00');
+        expect(card('Work').breakHistory.at(-1)).toBe(1);
+    });
+
+    test('counts a break on each overlapping schedule that held the app', async () => {
+        const { phone, shown } = await install({ Work: {}, Study: {}, Other: { appTokens: ['b'] } });
+        await takeBreak(phone, 'Mon 10:00');
+        expect(shown().cards.map(({ breakHistory }) => breakHistory.at(-1))).toEqual([1, 1, 0]);
+    });
+
+    test('survives a refund, past the free three and on a schedule that is turned off', async () => {
+        const { phone, shown } = await install({ Work: { breaksPerDay: 10 }, Study: { breaksPerDay: 10 } });
+        for (const time of ['Mon 10:00', 'Mon 11:00', 'Mon 12:00', 'Mon 13:00']) {
+            await takeBreak(phone, time);
+        }
+        await phone.billing.refund();
+        expect(shown().cards.map(({ breakHistory }) => breakHistory.at(-1))).toEqual([4, 4]);
+    });
+
+    test('is reset by Remove all, even for a schedule saved again under the same id', async () => {
+        const { phone, app, save, card } = await install({ Work: {} });
+        await takeBreak(phone, 'Mon 10:00');
+        await app.removeAll();
+        await save('Work');
+        expect(card('Work').breakHistory.at(-1)).toBe(0);
+    });
+});
+
 test('edits and toggles neither reset the count nor move the end of a break', async () => {
     const { phone, app, save, card } = await install({ Work: {} });
     await takeBreak(phone, 'Mon 10:00');
