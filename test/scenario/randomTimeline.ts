@@ -86,6 +86,10 @@ export const randomTimeline = (seed: number, faults: 'mended' | 'lasting', lengt
     const systemFault = () => dice.oneOf([...plain('dropMonitors', 'dropShields'), { do: 'strayShield', app: 'z' }]);
     const refusing = (on: boolean) => ({ do: 'refuseMonitors', on });
     const startOver = () => [{ do: 'removeAll' }, ...names.slice(0, 4).map(name => save(name, 1))];
+    const changeTier = () => {
+        pro = dice.chance(0.7);
+        return plain(pro ? 'buy' : 'refund');
+    };
 
     const moves: [weight: number, steps: () => object | object[]][] = [
         [90, () => ({ do: 'open', ...target() })],
@@ -99,7 +103,7 @@ export const randomTimeline = (seed: number, faults: 'mended' | 'lasting', lengt
         [16, () => named(dice.oneOf(['stopNow', 'resume', 'endBreak']))],
         [2, () => named('delete')],
         [3, () => ({ do: 'zone', zone: (zone = dice.oneOf(SETTINGS)[0]) })],
-        [9, () => plain((pro = dice.chance(0.7)) ? 'buy' : 'refund')],
+        [9, changeTier],
         [10, () => plain(dice.chance(0.12) ? 'deny' : 'grant')],
         [3, () => plain(dice.oneOf(['repair', 'restore']))],
         [1, () => (dice.chance(0.5) ? startOver() : [...plain('corruptStore', 'home'), ...startOver()])],
