@@ -4,15 +4,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import React from 'react';
 import { StyleSheet } from 'react-native';
-import { Notifier } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COMMON } from '../constants/strings';
 import type { Notice } from '../context/NoticeContext';
-import { useShownNotice } from '../hooks/useShownNotice';
 import { FIXED_SHAPE_FONT_SCALE, RADIUS, SPACE } from '../theme/tokens';
 import Card from './Card';
 import Glyph from './Glyph';
-import IconButton from './IconButton';
 import Words from './Words';
 
 const KINDS = {
@@ -25,20 +21,17 @@ interface NoticeCardProps {
     notice: Notice;
 }
 
+/** The notifier wraps this in a button that dismisses it, so the X is only an icon. */
 const NoticeCard: React.FC<NoticeCardProps> = ({ notice }) => {
     const { top } = useSafeAreaInsets();
     const { icon, tone } = KINDS[notice.kind];
-    // The notifier only slides a finished notice off the screen, where VoiceOver would still find it.
-    if (useShownNotice() !== notice) {
-        return null;
-    }
     return (
         <Card flush edge={tone} style={[styles.notice, { marginTop: top + SPACE.hair }]}>
             <Glyph icon={icon} tone={tone} />
             <Words role="alert" weight="semibold" maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE} style={styles.text}>
                 {notice.text}
             </Words>
-            <IconButton icon={X} label={COMMON.dismiss} tone="inkSoft" onPress={() => Notifier.hideNotification()} />
+            <Glyph icon={X} tone="inkSoft" />
         </Card>
     );
 };
@@ -48,11 +41,11 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         marginHorizontal: SPACE.tight,
-        padding: SPACE.hair,
-        paddingLeft: SPACE.base,
+        padding: SPACE.base,
+        gap: SPACE.tight,
         borderRadius: RADIUS.field,
     },
-    text: { flex: 1, paddingLeft: SPACE.tight, paddingVertical: SPACE.tight },
+    text: { flex: 1 },
 });
 
 export default NoticeCard;

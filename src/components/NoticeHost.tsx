@@ -1,21 +1,24 @@
 import React, { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Notifier, NotifierRoot } from 'react-native-notifier';
-import { useBlocker } from '../context/BlockerContext';
+import { NOTICES } from '../constants/strings';
+import { useBlocker, useSnapshot } from '../context/BlockerContext';
 import { useLook } from '../context/LookContext';
-import { useNotify } from '../context/NoticeContext';
-import { REFUND_NOTICE, useShownNotice } from '../hooks/useShownNotice';
+import { type Notice, useLatestNotice, useNotify } from '../context/NoticeContext';
 import NoticeCard from './NoticeCard';
 
 const UNTIL_DISMISSED = 0;
+const REFUND_NOTICE: Notice = { text: NOTICES.refund, kind: 'warning' };
 
-const readingTimeMs = (text: string) => 2_500 + 55 * text.length;
+const getDurationMs = (text: string) => 2_500 + 55 * text.length;
 
 /** Slides each notice in from the top, and speaks it. */
 const NoticeHost: React.FC = () => {
     const blocker = useBlocker();
     const notify = useNotify();
-    const notice = useShownNotice();
+    const hasRefundNotice = useSnapshot(snapshot => snapshot.refundNotice);
+    // The refund notice has the lowest priority, and is shown again until the user dismisses it.
+    const notice = useLatestNotice() ?? (hasRefundNotice ? REFUND_NOTICE : null);
     const { motionMs } = useLook();
 
     useEffect(() => {
@@ -28,7 +31,7 @@ const NoticeHost: React.FC = () => {
         Notifier.showNotification({
             Component: NoticeCard,
             componentProps: { notice },
-            duration: notice === REFUND_NOTICE ? UNTIL_DISMISSED : readingTimeMs(notice.text),
+            duration: notice === REFUND_NOTICE ? UNTIL_DISMISSED : getDurationMs(notice.text),
             showAnimationDuration: motionMs,
             hideAnimationDuration: motionMs / 2,
             onHidden: () => replaced || dismiss(),
@@ -38,7 +41,8 @@ const NoticeHost: React.FC = () => {
         };
     }, [blocker, motionMs, notice, notify]);
 
-    return <NotifierRoot />;
+    // An idle NotifierRoot keeps an off-screen button that VoiceOver can focus.
+    return notice && <NotifierRoot />;
 };
 
 export default NoticeHost;

@@ -40,7 +40,7 @@ export const appPage = (page: Page) => {
         /** A notice, or a message beside a field. */
         alert: (text: string) => root.getByRole('alert').filter({ hasText: text }),
         edit: (name: string) => tap(new RegExp(`^Edit ${name}:`)),
-        dismissNotice: () => root.getByLabel('Dismiss').click(),
+        dismissNotice: () => root.getByRole('button').getByRole('alert').click(),
         buy: () => tap(/^Buy/),
 
         async pick(names: string[]) {
