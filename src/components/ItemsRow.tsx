@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import React, { useEffect } from 'react';
+import React, { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CARD, EDITOR, NOTICES } from '../constants/strings';
 import { useBlocker } from '../context/BlockerContext';
@@ -11,7 +11,7 @@ import { useCard } from '../hooks/useCard';
 import type { DraftForm } from '../hooks/useDraft';
 import { SPACE } from '../theme/tokens';
 import { itemsText } from '../utils/scheduleText';
-import { countItems } from '../utils/selection';
+import { countItems, hasItems } from '../utils/selection';
 import Card from './Card';
 import FieldRow from './FieldRow';
 import Glyph from './Glyph';
@@ -22,11 +22,14 @@ interface ItemsRowProps {
     form: DraftForm;
 }
 
-const ItemsRow: React.FC<ItemsRowProps> = ({ form: { draft, update, propose } }) => {
+const ItemsRow: React.FC<ItemsRowProps> = ({ form: { draft, errorIn, update, propose } }) => {
     const blocker = useBlocker();
     const attempt = useAttempt();
     const notify = useNotify();
     const voided = useCard(draft.id)?.schedule.needsRepick;
+    // A new draft has no items, so the error is shown only after an empty pick.
+    const [pickedNothing, setPickedNothing] = useState(false);
+    const error = pickedNothing ? errorIn('appTokens') : undefined;
 
     // Access can be revoked while the editor is open.
     useEffect(() => {
@@ -41,6 +44,7 @@ const ItemsRow: React.FC<ItemsRowProps> = ({ form: { draft, update, propose } })
             notify({ text: NOTICES.pickerFailed, kind: 'warning' });
         } else if (outcome.kind === 'picked') {
             const { selection, keptUntil: until } = outcome;
+            setPickedNothing(!hasItems(selection));
             propose({ ...selection, needsRepick: false });
             if (until !== null) {
                 await attempt(() => ({ kind: 'strict', until }));
@@ -49,7 +53,7 @@ const ItemsRow: React.FC<ItemsRowProps> = ({ form: { draft, update, propose } })
     });
 
     return (
-        <Card flush>
+        <Card flush edge={error ? 'danger' : 'hairline'}>
             <Tappable aria-busy={picking} onPress={handlePick}>
                 <FieldRow
                     icon={LayoutGrid}
@@ -58,6 +62,7 @@ const ItemsRow: React.FC<ItemsRowProps> = ({ form: { draft, update, propose } })
                     <Glyph icon={ChevronRight} tone="inkSoft" />
                 </FieldRow>
             </Tappable>
+            {!!error && <Problem text={error} style={styles.problem} />}
             {draft.needsRepick && <Problem text={CARD.needsRepick} tone="caution" style={styles.problem} />}
         </Card>
     );

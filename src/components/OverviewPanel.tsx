@@ -39,10 +39,14 @@ const summarize = ({ status, overview, cards, today, uses24Hours }: Snapshot): S
     if (items && shieldingUntil !== null) {
         return { headline, detail: OVERVIEW.until(timeText(shieldingUntil, uses24Hours)), tone: 'positive' };
     }
-    const detail = next ? OVERVIEW.next(dayTimeText(next.at, today, uses24Hours), next.name) : OVERVIEW.nothingPlanned;
-    return cards.some(card => card.runningBreak)
-        ? { headline: OVERVIEW.onBreak, detail, tone: 'accent', icon: Coffee }
-        : { headline, detail, tone: 'inkSoft' };
+    if (!next) {
+        return { headline, detail: OVERVIEW.nothingPlanned, tone: 'inkSoft' };
+    }
+    const nextStart = dayTimeText(next.at, today, uses24Hours);
+    if (cards.some(card => card.runningBreak)) {
+        return { headline: OVERVIEW.onBreak, detail: OVERVIEW.shieldsReturn(nextStart), tone: 'accent', icon: Coffee };
+    }
+    return { headline, detail: OVERVIEW.next(nextStart, next.name), tone: 'inkSoft' };
 };
 
 /** What iOS is shielding at this moment, as it reports it. */

@@ -40,7 +40,7 @@ const PresetPicker: React.FC<PresetPickerProps> = ({ onPick }) => {
                         onPress={() => onPick(blocker.presetFields(preset))}
                         style={[styles.tile, { borderColor: palette.outline }]}>
                         <Glyph icon={icon} tone="accent" />
-                        <Words size="small" weight="semibold">
+                        <Words size="small" weight="semibold" centered style={styles.label}>
                             {PRESET_NAMES[preset]}
                         </Words>
                     </Tappable>
@@ -52,10 +52,11 @@ const PresetPicker: React.FC<PresetPickerProps> = ({ onPick }) => {
 
 const styles = StyleSheet.create({
     picker: { gap: SPACE.hair },
+    // Gives all tiles the same width at the default text size.
+    label: { minWidth: 52 },
     tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
     tile: {
         flexGrow: 1,
-        minWidth: '22%',
         alignItems: 'center',
         gap: 2,
         padding: SPACE.hair * 1.5,

@@ -14,6 +14,8 @@ const ScreenBody: React.FC<ScreenBodyProps> = ({ footer, style, children }) => {
     return (
         <>
             <ScrollView
+                // When the footer has all the controls, a keyboard needs this tab stop to scroll.
+                tabIndex={footer ? 0 : undefined}
                 keyboardDismissMode="interactive"
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.content, style, !footer && clearOfHomeBar]}>
