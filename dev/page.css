@@ -1,3 +1,11 @@
+/* The closest match to the iPhone's font, for systems that lack it. */
+@font-face {
+    font-family: 'Inter Variable';
+    font-weight: 100 900;
+    src: url('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2');
+    size-adjust: 95%;
+}
+
 :root {
     --screen-width: 390px;
     --screen-margin: max(24px, round(down, (100dvh - 844px) / 2, 1px));
@@ -64,9 +72,12 @@ body {
     margin: 0;
     background: var(--page);
     color: var(--page-ink);
-    font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
     -webkit-font-smoothing: antialiased;
     -webkit-tap-highlight-color: transparent;
+}
+
+#preview * {
+    font-family: -apple-system, BlinkMacSystemFont, 'Inter Variable', sans-serif;
 }
 
 #preview {
