@@ -88,6 +88,18 @@ test('sixteen windows get a monitor each', () => {
     expect(planRequired(spans).map(toSpan)).toEqual(spans);
 });
 
+test('seventeen windows are packed, and none is left out', () => {
+    const spans = range(17).map(index => ({ start: index * 60, length: 60 }));
+    expect(findHidingSleep(planRequired(spans).map(toSpan), spans)).toBeNull();
+});
+
+test('every window between six times 5 minutes apart packs with a margin over the 15-minute minimum', () => {
+    const times = range(6).map(index => 540 + index * 5);
+    const spans = times.flatMap(startMin => times.map(endMin => toSpan({ startMin, endMin })));
+    const monitors = planMonitors(spans.filter(({ length }) => length > 0));
+    expect(Math.min(...monitors.map(monitor => toSpan(monitor).length))).toBeGreaterThan(15);
+});
+
 test('a 5-minute window gets one padded monitor that starts with it and one that ends with it', () => {
     expect(planRequired([toSpan(hours('09:00-09:05'))])).toMatchObject([hours('09:00-09:16'), hours('08:49-09:05')]);
 });
