@@ -13,17 +13,18 @@ interface HeroProps {
     text: string;
     tone?: Tone;
     icon?: LucideIcon;
+    markSize?: number;
 }
 
 /** The mark in its ripple, over a title and one sentence. */
-const Hero: React.FC<HeroProps> = ({ title, text, tone = 'positive', icon }) => {
+const Hero: React.FC<HeroProps> = ({ title, text, tone = 'positive', icon, markSize = 88 }) => {
     const { palette } = useLook();
     const ripple = [styles.ripple, { borderColor: palette.hairline }];
     return (
         <View style={styles.hero}>
             <View style={ripple}>
                 <View style={[ripple, { backgroundColor: palette.surface }]}>
-                    <Mark size={88} color={palette[tone]}>
+                    <Mark size={markSize} color={palette[tone]}>
                         {icon && <Glyph icon={icon} tone={tone} size="large" />}
                     </Mark>
                 </View>

@@ -6,13 +6,12 @@ import Layers from 'lucide-react-native/icons/layers';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Lock from 'lucide-react-native/icons/lock';
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
 import { PAYWALL } from '../constants/strings';
-import { SPACE } from '../theme/tokens';
 import type { ProFeature } from '../types/schedule';
+import Card from './Card';
 import Glyph from './Glyph';
+import Passage from './Passage';
 import Row from './Row';
-import Words from './Words';
 
 const FEATURES: [ProFeature, LucideIcon][] = [
     ['schedules', CalendarDays],
@@ -23,26 +22,15 @@ const FEATURES: [ProFeature, LucideIcon][] = [
     ['breakRule', Coffee],
 ];
 
-interface ProFeatureListProps {
-    /** The one that brought the user here. */
-    wanted?: ProFeature;
-}
-
-const ProFeatureList: React.FC<ProFeatureListProps> = ({ wanted }) => (
-    <View role="list" style={styles.list}>
+const ProFeatureList: React.FC = () => (
+    <Card role="list">
         {FEATURES.map(([feature, icon]) => (
-            <Row key={feature} role="listitem" gap="base">
-                <Glyph icon={icon} tone="positive" />
-                <Words size="large" weight={feature === wanted ? 'heavy' : 'regular'}>
-                    {PAYWALL.features[feature]}
-                </Words>
+            <Row key={feature} accessible role="listitem" gap="base">
+                <Glyph icon={icon} tone="positive" size="large" />
+                <Passage {...PAYWALL.features[feature]} />
             </Row>
         ))}
-    </View>
+    </Card>
 );
-
-const styles = StyleSheet.create({
-    list: { alignSelf: 'center', maxWidth: '100%', gap: SPACE.hair * 2 },
-});
 
 export default ProFeatureList;

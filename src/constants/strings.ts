@@ -136,17 +136,16 @@ export const PAYWALL = {
         breakRule: 'Your own break rules need Pro.',
     },
     features: {
-        schedules: 'Unlimited schedules',
-        apps: 'Any number of apps',
-        categories: 'Whole categories',
-        sites: 'Websites',
-        strict: 'Strict mode',
-        breakRule: 'Custom break rules',
+        schedules: { title: 'Unlimited schedules', text: 'One for work, one for sleep, and more.' },
+        apps: { title: 'Any number of apps', text: `Pick more than ${FREE_APP_COUNT} at a time.` },
+        categories: { title: 'Whole categories', text: 'All of Social or Games in one tap.' },
+        sites: { title: 'Websites', text: 'Shield sites as well as apps.' },
+        strict: { title: 'Strict mode', text: 'No breaks, and no turning it off.' },
+        breakRule: { title: 'Custom break rules', text: 'How many, how long, how far apart.' },
     },
     caps:
         `iOS shields up to ${IOS_CAPS.itemsAtOnce} apps, ${IOS_CAPS.itemsAtOnce} categories and ` +
         `${IOS_CAPS.itemsAtOnce} sites at once, and follows up to ${IOS_CAPS.distinctTimes} different start and end times.`,
-    buy: 'Buy',
     buyFor: (price: string) => `Buy for ${price}`,
     restore: 'Restore',
 };

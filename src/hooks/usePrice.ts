@@ -1,20 +1,20 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useBlocker } from '../context/BlockerContext';
 
-/** On a poor connection the store can take a minute to give up, and free use must not wait for it. */
-const PATIENCE_MS = 5_000;
+/** StoreKit can take a minute to time out on a poor connection, which must not block free use. */
+const PRICE_TIMEOUT_MS = 5_000;
 
-/** `price` is undefined while the store is being asked, and null when it can't be reached. */
+/** `price` is undefined while loading, and null when the App Store is unreachable. */
 export const usePrice = () => {
     const blocker = useBlocker();
     const [price, setPrice] = useState<string | null>();
-    const askAgain = useCallback(async () => setPrice(await blocker.getPrice()), [blocker]);
+    const loadPrice = useCallback(async () => setPrice(await blocker.getPrice()), [blocker]);
 
     useEffect(() => {
-        askAgain();
-        const timer = setTimeout(() => setPrice(known => known ?? null), PATIENCE_MS);
+        loadPrice();
+        const timer = setTimeout(() => setPrice(loadedPrice => loadedPrice ?? null), PRICE_TIMEOUT_MS);
         return () => clearTimeout(timer);
-    }, [askAgain]);
+    }, [loadPrice]);
 
-    return { price, askAgain };
+    return { price, loadPrice };
 };

@@ -3,17 +3,16 @@ import { StyleSheet } from 'react-native';
 import Button from '../components/Button';
 import ButtonRow from '../components/ButtonRow';
 import Hero from '../components/Hero';
-import PriceCard from '../components/PriceCard';
 import Problem from '../components/Problem';
 import ProFeatureList from '../components/ProFeatureList';
 import ScreenBody from '../components/ScreenBody';
 import ScreenFrame from '../components/ScreenFrame';
 import Words from '../components/Words';
-import { COMMON, PAYWALL, PURCHASE_RESULTS } from '../constants/strings';
+import { COMMON, PAYWALL, PRICING, PURCHASE_RESULTS } from '../constants/strings';
 import { useBlocker, useSnapshot } from '../context/BlockerContext';
 import { useNotify } from '../context/NoticeContext';
 import { usePrice } from '../hooks/usePrice';
-import { SPACE } from '../theme/tokens';
+import { FIXED_SHAPE_FONT_SCALE, SPACE } from '../theme/tokens';
 import type { RouteProps } from '../types/navigation';
 import type { PurchaseResult, RestoreResult } from '../types/ports';
 
@@ -22,8 +21,9 @@ const PaywallScreen: React.FC<RouteProps<'Paywall'>> = ({ navigation, route }) =
     const blocker = useBlocker();
     const notify = useNotify();
     const pro = useSnapshot(snapshot => snapshot.pro);
-    const { price, askAgain } = usePrice();
-    const [problem, setProblem] = useState<string>();
+    const { price, loadPrice } = usePrice();
+    const [requestError, setRequestError] = useState<string>();
+    const error = requestError ?? (price === null ? PURCHASE_RESULTS.unavailable : undefined);
 
     // Pro can also arrive unasked, when a purchase that was waiting is approved.
     useEffect(() => {
@@ -33,30 +33,38 @@ const PaywallScreen: React.FC<RouteProps<'Paywall'>> = ({ navigation, route }) =
         }
     }, [navigation, notify, pro]);
 
-    const askStore = async (request: () => Promise<PurchaseResult | RestoreResult>) => {
-        setProblem(undefined);
+    const runStoreRequest = async (request: () => Promise<PurchaseResult | RestoreResult>) => {
+        setRequestError(undefined);
         const result = await request();
         if (result !== 'purchased' && result !== 'cancelled') {
-            setProblem(PURCHASE_RESULTS[result]);
+            setRequestError(PURCHASE_RESULTS[result]);
         }
+    };
+
+    const handleRetry = () => {
+        setRequestError(undefined);
+        return loadPrice();
     };
 
     const footer = (
         <>
-            {!!problem && <Problem text={problem} tone="caution" style={styles.problem} />}
+            {!!error && <Problem text={error} tone="caution" style={styles.error} />}
+            <Words size="small" weight="semibold" centered maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
+                {PRICING.proTerms}
+            </Words>
             {price === null ? (
-                <Button title={COMMON.retry} large onPress={askAgain} />
+                <Button title={COMMON.retry} large onPress={handleRetry} />
             ) : (
                 <Button
-                    title={price ? PAYWALL.buyFor(price) : PAYWALL.buy}
+                    title={price ? PAYWALL.buyFor(price) : PRICING.checking}
                     variant="go"
                     large
                     dimmed={!price}
-                    onPress={() => price && askStore(blocker.buy)}
+                    onPress={() => price && runStoreRequest(blocker.buy)}
                 />
             )}
             <ButtonRow>
-                <Button title={PAYWALL.restore} variant="link" onPress={() => askStore(blocker.restore)} />
+                <Button title={PAYWALL.restore} variant="link" onPress={() => runStoreRequest(blocker.restore)} />
                 <Button title={COMMON.close} variant="link" onPress={navigation.goBack} />
             </ButtonRow>
         </>
@@ -65,9 +73,8 @@ const PaywallScreen: React.FC<RouteProps<'Paywall'>> = ({ navigation, route }) =
     return (
         <ScreenFrame onBack={navigation.goBack}>
             <ScreenBody footer={footer} style={styles.page}>
-                <Hero title={PAYWALL.title} text={feature ? PAYWALL.reasons[feature] : PAYWALL.pitch} />
-                <ProFeatureList wanted={feature} />
-                <PriceCard price={price} />
+                <Hero title={PAYWALL.title} text={feature ? PAYWALL.reasons[feature] : PAYWALL.pitch} markSize={48} />
+                <ProFeatureList />
                 <Words size="small" tone="inkSoft" centered>
                     {PAYWALL.caps}
                 </Words>
@@ -78,7 +85,7 @@ const PaywallScreen: React.FC<RouteProps<'Paywall'>> = ({ navigation, route }) =
 
 const styles = StyleSheet.create({
     page: { justifyContent: 'space-between', paddingHorizontal: SPACE.roomy },
-    problem: { alignSelf: 'center', maxWidth: '100%' },
+    error: { alignSelf: 'center', maxWidth: '100%' },
 });
 
 export default PaywallScreen;
