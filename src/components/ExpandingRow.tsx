@@ -1,8 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import React from 'react';
-import { StyleSheet } from 'react-native';
+import React, { useRef } from 'react';
+import { type HostInstance, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useLook } from '../context/LookContext';
+import { useScrollIntoView } from '../context/ScrollContext';
 import { SPACE } from '../theme/tokens';
 import Appear from './Appear';
 import Card from './Card';
@@ -20,6 +21,8 @@ interface ExpandingRowProps extends FieldRowProps {
 }
 
 const ExpandingRow: React.FC<ExpandingRowProps> = ({ error, expanded, onToggle, children, ...face }) => {
+    const scrollIntoView = useScrollIntoView();
+    const controls = useRef<HostInstance>(null);
     const flip = {
         transform: [{ rotate: expanded ? '180deg' : '0deg' }],
         transitionProperty: 'transform',
@@ -36,10 +39,10 @@ const ExpandingRow: React.FC<ExpandingRowProps> = ({ error, expanded, onToggle, 
             </Tappable>
             {!!error && <Problem text={error} style={styles.problem} />}
             {expanded && (
-                <>
+                <View ref={controls} onLayout={() => scrollIntoView(controls.current)}>
                     <Divider />
                     <Appear style={styles.controls}>{children}</Appear>
-                </>
+                </View>
             )}
         </Card>
     );

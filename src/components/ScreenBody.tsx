@@ -1,6 +1,8 @@
-import React from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import React, { useRef } from 'react';
+import { type HostInstance, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLook } from '../context/LookContext';
+import { ScrollProvider } from '../context/ScrollContext';
 import { SPACE } from '../theme/tokens';
 import Divider from './Divider';
 
@@ -10,21 +12,39 @@ interface ScreenBodyProps extends Pick<ViewProps, 'style' | 'children'> {
 }
 
 const ScreenBody: React.FC<ScreenBodyProps> = ({ footer, style, children }) => {
-    const clearOfHomeBar = { paddingBottom: useSafeAreaInsets().bottom + SPACE.tight };
+    const bottomInset = { paddingBottom: useSafeAreaInsets().bottom + SPACE.tight };
+    const { motionMs } = useLook();
+    const scrollView = useRef<React.ComponentRef<typeof ScrollView>>(null);
+
+    const scrollIntoView = (view: HostInstance | null) => {
+        const viewport = scrollView.current?.getNativeScrollRef();
+        if (!view || !viewport) {
+            return;
+        }
+        const hiddenHeight = view.getBoundingClientRect().bottom - viewport.getBoundingClientRect().bottom;
+        if (hiddenHeight > 0) {
+            scrollView.current?.scrollTo({
+                y: viewport.scrollTop + hiddenHeight + SPACE.tight,
+                animated: motionMs > 0,
+            });
+        }
+    };
+
     return (
         <>
             <ScrollView
+                ref={scrollView}
                 // When the footer has all the controls, a keyboard needs this tab stop to scroll.
                 tabIndex={footer ? 0 : undefined}
                 keyboardDismissMode="interactive"
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[styles.content, style, !footer && clearOfHomeBar]}>
-                {children}
+                contentContainerStyle={[styles.content, style, !footer && bottomInset]}>
+                <ScrollProvider value={scrollIntoView}>{children}</ScrollProvider>
             </ScrollView>
             {footer && (
                 <>
                     <Divider />
-                    <View style={[styles.footer, clearOfHomeBar]}>{footer}</View>
+                    <View style={[styles.footer, bottomInset]}>{footer}</View>
                 </>
             )}
         </>

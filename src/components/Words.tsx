@@ -6,6 +6,9 @@ import type { Tone } from '../theme/types';
 
 const LINE_SPACING = 1.3;
 
+/** Above this scale a title wraps mid-word on a 320-point screen. */
+const MAX_TITLE_SCALE = 1.7;
+
 interface WordsProps extends TextProps {
     size?: keyof typeof FONT_SIZE;
     weight?: keyof typeof FONT_WEIGHT;
@@ -28,7 +31,13 @@ const Words: React.FC<WordsProps> = ({
         fontWeight: FONT_WEIGHT[weight],
         lineHeight: Math.round(FONT_SIZE[size] * LINE_SPACING),
     };
-    return <Text {...rest} style={[styles.words, centered && styles.centered, font, style]} />;
+    return (
+        <Text
+            maxFontSizeMultiplier={size === 'title' ? MAX_TITLE_SCALE : undefined}
+            {...rest}
+            style={[styles.words, centered && styles.centered, font, style]}
+        />
+    );
 };
 
 const styles = StyleSheet.create({
