@@ -2,11 +2,13 @@ const esModules = ['(jest-)?react-native.*', '@react-native.*', '@react-navigati
 const transformIgnorePatterns = [`node_modules/(?!(${esModules.join('|')})/)`];
 
 module.exports = {
+    // With an empty cache, Babel transforms React Native's lazily loaded modules during the first test.
+    testTimeout: 120_000,
     projects: [
         {
             displayName: 'logic',
             testEnvironment: 'node',
-            testMatch: ['<rootDir>/test/{rules,services,standIns,scenario,project}/**/*.test.ts'],
+            testMatch: ['<rootDir>/test/{rules,services,utils,standIns,scenario,project}/**/*.test.ts'],
             transformIgnorePatterns,
         },
         {
