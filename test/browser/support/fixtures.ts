@@ -4,6 +4,9 @@ import { panelPage } from './panelPage';
 import { phonePage } from './phonePage';
 import { injectSeed, type Seed } from './seed';
 
+/** Reanimated logs this in development builds whenever the system setting is on. */
+const REDUCED_MOTION_WARNING = '[Reanimated] Reduced motion setting is enabled';
+
 interface Fixtures {
     cleanConsole: void;
     /** Opens the preview on a phone that is already set up. */
@@ -16,15 +19,18 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
     cleanConsole: [
         async ({ page }, provide) => {
-            const complaints: string[] = [];
-            page.on('pageerror', error => complaints.push(error.stack ?? error.message));
+            const consoleErrors: string[] = [];
+            page.on('pageerror', error => consoleErrors.push(error.stack ?? error.message));
             page.on('console', message => {
-                if (['error', 'warning'].includes(message.type())) {
-                    complaints.push(`${message.text().slice(0, 400)} (${message.location().url})`);
+                if (
+                    ['error', 'warning'].includes(message.type()) &&
+                    !message.text().startsWith(REDUCED_MOTION_WARNING)
+                ) {
+                    consoleErrors.push(`${message.text().slice(0, 400)} (${message.location().url})`);
                 }
             });
             await provide();
-            expect(complaints, 'The browser console stays clean').toEqual([]);
+            expect(consoleErrors, 'The browser console stays clean').toEqual([]);
         },
         { auto: true },
     ],
