@@ -13,18 +13,19 @@ interface HeroProps {
     text: string;
     tone?: Tone;
     icon?: LucideIcon;
-    markSize?: number;
+    /** Draws a smaller mark. */
+    compact?: boolean;
 }
 
 /** The mark in its ripple, over a title and one sentence. */
-const Hero: React.FC<HeroProps> = ({ title, text, tone = 'positive', icon, markSize = 88 }) => {
+const Hero: React.FC<HeroProps> = ({ title, text, tone = 'positive', icon, compact = false }) => {
     const { palette } = useLook();
     const ripple = [styles.ripple, { borderColor: palette.hairline }];
     return (
         <View style={styles.hero}>
             <View style={ripple}>
                 <View style={[ripple, { backgroundColor: palette.surface }]}>
-                    <Mark size={markSize} color={palette[tone]}>
+                    <Mark size={compact ? 40 : 88} color={palette[tone]}>
                         {icon && <Glyph icon={icon} tone={tone} size="large" />}
                     </Mark>
                 </View>

@@ -1,5 +1,6 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Button from '../components/Button';
 import Hero from '../components/Hero';
 import NumberedSteps from '../components/NumberedSteps';
@@ -13,11 +14,15 @@ import { useAttempt } from '../hooks/useAttempt';
 import { usePrice } from '../hooks/usePrice';
 import { SPACE } from '../theme/tokens';
 
+/** Below this screen height, the full-size mark pushes the button out of view. */
+const MIN_FULL_SIZE_HEIGHT = 760;
+
 const OnboardingScreen: React.FC = () => {
     const blocker = useBlocker();
     const attempt = useAttempt();
     const { price } = usePrice();
     const awaitingPrice = price === undefined;
+    const isShortScreen = useSafeAreaFrame().height < MIN_FULL_SIZE_HEIGHT;
 
     const handleAllow = async () => {
         if (!awaitingPrice) {
@@ -30,7 +35,7 @@ const OnboardingScreen: React.FC = () => {
         <ScreenFrame>
             {/* The button scrolls with the rest, so that on a small phone too the price comes before it. */}
             <ScreenBody style={styles.page}>
-                <Hero title={ONBOARDING.title} text={ONBOARDING.pitch} />
+                <Hero title={ONBOARDING.title} text={ONBOARDING.pitch} compact={isShortScreen} />
                 <NumberedSteps steps={ONBOARDING.steps} />
                 <PriceCard price={price} />
                 <View style={styles.choice}>

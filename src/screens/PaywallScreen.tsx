@@ -73,7 +73,7 @@ const PaywallScreen: React.FC<RouteProps<'Paywall'>> = ({ navigation, route }) =
     return (
         <ScreenFrame onBack={navigation.goBack}>
             <ScreenBody footer={footer} style={styles.page}>
-                <Hero title={PAYWALL.title} text={feature ? PAYWALL.reasons[feature] : PAYWALL.pitch} markSize={48} />
+                <Hero title={PAYWALL.title} text={feature ? PAYWALL.reasons[feature] : PAYWALL.pitch} compact />
                 <ProFeatureList />
                 <Words size="small" tone="inkSoft" centered>
                     {PAYWALL.caps}
