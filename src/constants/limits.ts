@@ -25,8 +25,9 @@ export const IOS_CAPS = {
     shortestMonitorMinutes: 15,
     /** Leaves two one-shots for breaks. */
     startNowEnds: 2,
-    /** Keeps the monitor extension far under its 6 MB. */
+    /** With `planEntries`, keeps the monitor extension far under its 6 MB. */
     planBytes: 500_000,
+    planEntries: 500,
 };
 
 /** The extensions judge this far ahead, since callbacks can come early. */

@@ -3,11 +3,11 @@ import type { Limit } from '../types/outcome';
 import type { Schedule, Setup, TokenKind } from '../types/schedule';
 import type { Instant, Moment } from '../types/time';
 import { DAY_MINUTES, toLocal, whenClockReaches } from '../utils/localTime';
-import { TOKEN_KINDS, unite } from '../utils/selection';
+import { hasItems, TOKEN_KINDS, unite, without } from '../utils/selection';
 import { utf8Length } from '../utils/text';
 import { breakUnderWay, type Ledger } from './breaks';
 import { blockAt, enforce, type Enforced, isLive } from './enforcement';
-import { planText, startNowEnds } from './plan';
+import { compilePlan, planText, startNowEnds } from './plan';
 import { distinctTimes, spansToWatch } from './wakeUps';
 import { nextWindow, runningWindow, spanOf, unpaused } from './windows';
 
@@ -43,13 +43,23 @@ const overflowIn = (crowd: Schedule[]): Limit | null => {
     return tokenKind ? { cap: 'items', tokenKind, count: items[tokenKind].length, names: namesWith(tokenKind) } : null;
 };
 
-const itemLimit = (schedules: Schedule[], changed: Schedule, moment: Moment): Limit | null => {
-    if (!overflowIn(schedules)) {
+const TIME_FIELDS = ['startMin', 'endMin', 'allDay', 'pausedThrough', 'startedNow'] as const;
+
+const addsItemsOrTime = (stored: Schedule, changed: Schedule): boolean =>
+    hasItems(without(changed, stored)) ||
+    (changed.enabled && !stored.enabled) ||
+    changed.days.some(day => !stored.days.includes(day)) ||
+    TIME_FIELDS.some(field => changed[field] !== stored[field]);
+
+const findItemLimit = (before: Schedule[], after: Schedule[], changed: Schedule, moment: Moment): Limit | null => {
+    const stored = before.find(({ id }) => id === changed.id);
+    // A zone change can put stored schedules over the cap, and edits that reduce them must still be accepted.
+    if ((stored && !addsItemsOrTime(stored, changed)) || !overflowIn(after)) {
         return null;
     }
-    const enforced = enforce({ schedules, pro: true });
-    for (const crowd of [...datedCrowds(enforced, changed, moment), ...weeklyCrowds(enforced, changed)]) {
-        const limit = overflowIn(crowd);
+    const enforced = enforce({ schedules: after, pro: true });
+    for (const concurrent of [...datedCrowds(enforced, changed, moment), ...weeklyCrowds(enforced, changed)]) {
+        const limit = overflowIn(concurrent);
         if (limit) {
             return limit;
         }
@@ -70,6 +80,7 @@ export const limitPassed = (before: Schedule[], after: Schedule[], changed: Sche
     const timeCount = (schedules: Schedule[]) =>
         distinctTimes(enforce({ schedules, pro: true }).flatMap(one => spansToWatch(one, moment))).length;
     const planSize = (schedules: Schedule[]) => utf8Length(planText({ schedules, pro: true }, false));
+    const countPlanEntries = (schedules: Schedule[]) => compilePlan({ schedules, pro: true }, false).entries.length;
     // A change that makes nothing worse always goes through.
     const growsPast = (cap: number, measure: (schedules: Schedule[]) => number) =>
         measure(after) > cap && measure(after) > measure(before);
@@ -80,5 +91,6 @@ export const limitPassed = (before: Schedule[], after: Schedule[], changed: Sche
     if (growsPast(IOS_CAPS.distinctTimes, timeCount)) {
         return { cap: 'times', count: timeCount(after) };
     }
-    return itemLimit(after, changed, moment) ?? (growsPast(IOS_CAPS.planBytes, planSize) ? { cap: 'planSize' } : null);
+    const isPlanTooLarge = growsPast(IOS_CAPS.planBytes, planSize) || growsPast(IOS_CAPS.planEntries, countPlanEntries);
+    return findItemLimit(before, after, changed, moment) ?? (isPlanTooLarge ? { cap: 'planSize' } : null);
 };

@@ -105,6 +105,11 @@ describe('the size of the plan, with 250-character tokens', () => {
         expect(judgeSave(createSituationNow(stored), added).kind).toBe('ok');
     });
 
+    test('a 501st enabled schedule does not fit', () => {
+        const [added, ...stored] = assignIds(range(501).map(() => scheduleWith({})));
+        expect(judgeSave(createSituationNow(stored), added)).toEqual({ kind: 'limit', limit: { cap: 'planSize' } });
+    });
+
     test('2,100 distinct tokens do not fit', () => {
         const [added, ...stored] = assignIds(
             range(14).map(hour =>

@@ -28,6 +28,16 @@ describe('50 of a kind at once', () => {
         expect(await app.setEnabled('Study', true)).toEqual(TOO_MANY);
         expect([await app.startNow('Study', 15), await app.resume('Work')]).toEqual([OK, TOO_MANY]);
     });
+
+    test('an edit that removes items is accepted while a zone change has exceeded the cap', async () => {
+        const { app, phone, save } = await install({
+            Work: WORK,
+            Night: { ...hours('19:00-23:00'), appTokens: tokens('n', 30) },
+        });
+        await app.startNow('Work', 60);
+        await phone.setClock({ zone: 'Asia/Tokyo' });
+        expect(await save('Night', { appTokens: tokens('n', 25) })).toEqual(OK);
+    });
 });
 
 test('32 distinct times fit, for any number of schedules, and a 33rd is refused', async () => {
