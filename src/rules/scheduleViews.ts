@@ -58,6 +58,7 @@ export const viewSchedules = (enforced: Enforced[], facts: Facts): ScheduleView[
             runningBreak,
             startedUntil: startedNow && toLocal(moment, startedNow.until),
             paused: schedule.enabled && isPaused(schedule, local),
+            nextWindowAt: (weekly && nextWindow(schedule, local)?.start) ?? null,
             skippableDate:
                 upcoming && (datesBack[(startOfDay(local) - startOfDay(upcoming.start)) / DAY_MINUTES] ?? null),
             strict: terms.strict,

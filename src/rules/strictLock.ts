@@ -2,16 +2,20 @@ import type { Schedule, Selection } from '../types/schedule';
 import type { LocalMinute, Moment } from '../types/time';
 import { toLocal } from '../utils/localTime';
 import { hasItems, NO_ITEMS, without } from '../utils/selection';
-import { blockAt, type Enforced, ifRunning } from './enforcement';
+import { type Enforced, ifRunning } from './enforcement';
 import { runningWindow } from './windows';
 
-export const lockedUntil = (enforced: Enforced, moment: Moment): LocalMinute | null => {
-    const block = blockAt(enforced, moment);
-    if (!block?.terms.strict) {
-        return null;
+/** A window that has not started is still editable, so it is excluded even when an override runs into it. */
+export const lockedUntil = ({ schedule, weekly, override }: Enforced, moment: Moment): LocalMinute | null => {
+    const endTimes: LocalMinute[] = [];
+    const window = runningWindow(schedule, toLocal(moment));
+    if (window && weekly?.strict) {
+        endTimes.push(window.end);
     }
-    // After a refund the shield may go on into a longer window, but the lock does not.
-    return enforced.weekly?.strict ? block.endsAt : toLocal(moment, enforced.override?.until);
+    if (override?.terms.strict && ifRunning(override, moment.now)) {
+        endTimes.push(toLocal(moment, override.until));
+    }
+    return endTimes.length > 0 ? Math.max(...endTimes) : null;
 };
 
 /** The items that a lock holds on to. Void tokens may be replaced as soon as the picker works again. */

@@ -37,8 +37,10 @@ export interface ScheduleView {
     runningBreak: Period | null;
     /** When the running Start now ends. */
     startedUntil: LocalMinute | null;
-    /** A pause is still skipping windows; `nextAt` is when it resumes. */
+    /** A pause is still skipping windows. */
     paused: boolean;
+    /** The start of the next window that no pause skips. Unlike `nextAt`, it ignores breaks. */
+    nextWindowAt: LocalMinute | null;
     /** The date to pause through to skip the running window, or the one still to come today. */
     skippableDate: LocalDate | null;
     /** After the tier's limits. */

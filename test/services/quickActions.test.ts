@@ -44,3 +44,17 @@ test('after midnight, skipping the running night leaves the coming one', async (
     expect(await app.pause('Night', card('Night').skippableDate)).toEqual(OK);
     expect([shieldedApps(), card('Night').nextAt]).toEqual([[], localAt('Tue 22:00')]);
 });
+
+test('a break during a Start now does not change when a pause resumes', async () => {
+    const { app, phone, card } = await install({ Work: {} });
+    await app.pause('Work', '2027-02-02');
+    await app.startNow('Work', 60);
+    await phone.tapPrimary({ app: 'a' });
+    await app.refresh();
+    expect(card('Work')).toMatchObject({ nextAt: localAt('Mon 10:05'), nextWindowAt: localAt('Wed 09:00') });
+});
+
+test('a strict Start now locks until its own end, not that of a window yet to start', async () => {
+    const { app } = await install({ Work: { strict: true } }, { now: at('Mon 08:00') });
+    expect(await app.startNow('Work', 90)).toEqual({ kind: 'confirm', until: localAt('Mon 09:30') });
+});
