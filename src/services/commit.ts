@@ -72,7 +72,13 @@ export const commit = async (
         // It can't be undone either, so it stands as a change cut short.
         return 'unknown';
     }
-    const refusal = await registerSetup(space, survey, setup, restart).catch(() => 'unknown' as const);
+    const refusal = await registerSetup(space, survey, setup, restart).catch(async () => {
+        const refusedIds = setup.schedules.map(({ id }) => id);
+        await succeeds(
+            storage.registration.save({ ...survey.registration, pending: true, refusal: 'unknown', refusedIds }),
+        );
+        return 'unknown' as const;
+    });
     if (refusal === 'unauthorized' && !survey.reading.assumed) {
         // The refusal has given a revocation away, which is stored like any other.
         await succeeds(commit(space, { ...survey, reading: { ...survey.reading, authorization: 'denied' } }, book));

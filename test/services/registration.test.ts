@@ -1,5 +1,5 @@
 import { at, hours, range } from '../rules/samples';
-import { install, OK, relaunch } from './rig';
+import { failing, install, OK, relaunch } from './rig';
 import { withTroubleAtEachCall } from './sabotage';
 
 /** Windows from Monday 09:00 to 09:15 on, that end from 15:00 on. Seventeen or more have to be packed. */
@@ -43,6 +43,12 @@ test('a refusal shows, with its reason, only on the card that it left without a 
     phone.state.center.refusing = false;
     expect(await app.repair()).toBe(true);
     expect(card('Night')).toMatchObject({ state: 'next', refusal: null });
+});
+
+test('a rejected register call shows as "Not registered" with a reason', async () => {
+    const { save, card } = await relaunch(await install(), { screenTime: { register: failing } });
+    await save('Night', hours('22:00-06:00'));
+    expect(card('Night')).toMatchObject({ state: 'notRegistered', refusal: 'unknown' });
 });
 
 test('when packing fails halfway, each card that reads well ends on time, and Repair mends the rest', async () => {
