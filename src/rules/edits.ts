@@ -51,13 +51,12 @@ export const judgePick = (
     const stored = situation.schedules.find(({ id }) => id === draft.id);
     const lock = stored ? lockOn(situation, stored) : null;
     const putBack = stored && lock !== null ? without(lockedItems(stored, situation.permitted), picked) : NO_ITEMS;
-    const wanted = unite([putBack, picked]);
+    const requested = unite([putBack, picked]);
     // The picker returns sets. Earlier items keep their order, since a refund applies the first three.
-    const selection = unite([without(draft, without(draft, wanted)), wanted]);
+    const selection = unite([without(draft, without(draft, requested)), requested]);
     return {
         kind: 'picked',
         selection,
         keptUntil: hasItems(putBack) ? lock : null,
-        needs: proNeededFor(situation, { ...draft, ...selection }),
     };
 };

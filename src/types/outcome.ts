@@ -31,8 +31,6 @@ export type PickOutcome =
           selection: Selection;
           /** Set when the pick dropped items that a strict lock put back. */
           keptUntil: LocalMinute | null;
-          /** Set when the pick must wait for a purchase. */
-          needs: ProFeature | null;
       };
 
 /** What Remove all could not clear. */

@@ -77,9 +77,3 @@ export interface StoredLedger {
     version: 1;
     schedules: BreakLedger[];
 }
-
-/** Written by the monitor extension at each callback, unless the plan is empty. */
-export interface StoredWakeUp {
-    version: 1;
-    at: Instant;
-}

@@ -9,11 +9,17 @@ test.each([
     [{ appTokens: [...'abcd'] }, 'apps'],
     [{ categoryTokens: ['games'] }, 'categories'],
     [{ webDomainTokens: ['news'] }, 'sites'],
-])('on the free tier %j needs %s, and comes back whole for a purchase to apply', async (items, needs) => {
-    const { app } = await install({}, { pro: false, pick: picking(items) });
-    expect(await app.pickItems(draftWith())).toMatchObject({ kind: 'picked', selection: items, needs });
+])('%j needs the Pro feature %s until Pro is bought', async (items, expectedFeature) => {
+    const { app } = await install({}, { pro: false });
+    expect(app.proNeededFor(draftWith(items))).toBe(expectedFeature);
     await app.buy();
     expect(app.proNeededFor(draftWith(items))).toBeNull();
+});
+
+test('an over-limit pick is returned in full, so that a purchase can apply it', async () => {
+    const items = { appTokens: [...'abcd'], categoryTokens: ['games'], webDomainTokens: ['news'] };
+    const { app } = await install({}, { pro: false, pick: picking(items) });
+    expect(await app.pickItems(draftWith())).toMatchObject({ kind: 'picked', selection: items });
 });
 
 test.each([
