@@ -13,7 +13,10 @@ export const createPermission = (space: Workspace, turns: Turns) => {
 
     const request = async (): Promise<Authorization> => {
         const answer = await screenTime.requestAuthorization().catch(() => 'notDetermined' as const);
-        system.endLaunch();
+        // `notDetermined` means that the request failed, for example offline, which is no evidence of a revocation.
+        if (answer !== 'notDetermined') {
+            system.endLaunch();
+        }
         await recheck();
         return answer;
     };
@@ -22,8 +25,9 @@ export const createPermission = (space: Workspace, turns: Turns) => {
     const settleAfterLaunch = async (): Promise<void> => {
         if ((await space.survey()).reading.assumed) {
             await request();
+        } else {
+            system.endLaunch();
         }
-        system.endLaunch();
     };
 
     return { recheck, request, settleAfterLaunch };

@@ -47,6 +47,16 @@ describe('while the status reads notDetermined after launch', () => {
         expect(card('Work')).toMatchObject({ state: 'shielding', schedule: { needsRepick: false } });
     });
 
+    test('a failed request is not treated as a revocation', async () => {
+        const session = await install({ Work: {} });
+        const reading = { ...(await session.phone.ports.screenTime.readStatus()), authorization: 'notDetermined' };
+        const { phone, card } = await relaunch(session, {
+            screenTime: { readStatus: async () => reading, requestAuthorization: async () => 'notDetermined' },
+        });
+        await phone.stayAwakeUntil(at('Mon 10:01'));
+        expect(card('Work')).toMatchObject({ state: 'shielding', schedule: { needsRepick: false } });
+    });
+
     test('a grant that is really gone shows within seconds', async () => {
         const first = await install({ Work: {} }, { askPermission: async () => false });
         first.app.stop();
