@@ -1,5 +1,5 @@
-import React, { useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import React, { useEffect, useMemo } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { PALETTES } from '../theme/palettes';
 import { MOTION_MS } from '../theme/tokens';
@@ -23,6 +23,10 @@ const LookProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
     const scheme = appearance === 'system' ? systemScheme : appearance;
     const motionMs = useReducedMotion() ? 0 : MOTION_MS;
     const look = useMemo<Look>(() => ({ scheme, palette: PALETTES[scheme], motionMs }), [scheme, motionMs]);
+
+    // System UI, such as the app picker, takes its colours from this.
+    useEffect(() => Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance), [appearance]);
+
     return <LookContext value={look}>{children}</LookContext>;
 };
 

@@ -1,7 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import React from 'react';
-import { StatusBar } from 'react-native';
 import DialogHost from '../components/DialogHost';
 import NoticeHost from '../components/NoticeHost';
 import { useSnapshot } from '../context/BlockerContext';
@@ -19,13 +18,17 @@ const AppNavigator: React.FC = () => {
     const { scheme, palette, motionMs } = useLook();
     const onboarded = useSnapshot(snapshot => snapshot.onboarded);
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
-    const still = motionMs === 0;
+    const reduceMotion = motionMs === 0;
     return (
         <NavigationContainer
             theme={{ ...base, colors: { ...base.colors, background: palette.canvas } }}
             documentTitle={{ enabled: false }}>
-            <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-            <Stack.Navigator screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}>
+            <Stack.Navigator
+                screenOptions={{
+                    headerShown: false,
+                    statusBarStyle: scheme === 'dark' ? 'light' : 'dark',
+                    animation: reduceMotion ? 'none' : 'default',
+                }}>
                 {onboarded ? (
                     <>
                         <Stack.Screen name="Home" component={HomeScreen} />
@@ -33,7 +36,7 @@ const AppNavigator: React.FC = () => {
                         <Stack.Screen
                             name="Paywall"
                             component={PaywallScreen}
-                            options={{ animation: still ? 'none' : 'slide_from_bottom' }}
+                            options={{ animation: reduceMotion ? 'none' : 'slide_from_bottom' }}
                         />
                         <Stack.Screen name="Settings" component={SettingsScreen} />
                     </>
