@@ -23,21 +23,18 @@ const DialogHost: React.FC = () => {
         return null;
     }
 
-    const handleDismiss = () => {
-        close();
-        dialog.onDismiss?.();
-    };
-
     return (
-        <Modal transparent aria-label={dialog.title} onRequestClose={handleDismiss}>
+        <Modal transparent aria-label={dialog.title} onRequestClose={close}>
             {/* iOS draws a blur wrongly while a view above it is fading. */}
             <Backdrop scheme={scheme} />
             <Appear by="fade" style={[styles.scrim, { backgroundColor: palette.scrim }]}>
-                <Pressable aria-hidden tabIndex={-1} onPress={handleDismiss} style={StyleSheet.absoluteFill} />
+                <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
                 <Card
                     key={dialog.title}
                     flush
-                    onAccessibilityEscape={handleDismiss}
+                    // A flattened view does not receive VoiceOver's escape gesture from its children.
+                    collapsable={false}
+                    onAccessibilityEscape={close}
                     style={[styles.sheet, { marginTop: top, marginBottom: bottom }]}>
                     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
                         <View style={styles.header}>
@@ -51,7 +48,7 @@ const DialogHost: React.FC = () => {
                                     </Words>
                                 )}
                             </View>
-                            <IconButton icon={X} label={COMMON.close} tone="inkSoft" onPress={handleDismiss} />
+                            <IconButton icon={X} label={COMMON.close} tone="inkSoft" onPress={close} />
                         </View>
                         {dialog.content}
                     </ScrollView>

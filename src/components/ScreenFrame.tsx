@@ -23,6 +23,8 @@ const ScreenFrame: React.FC<ScreenFrameProps> = ({ title, actions, onBack, child
     return (
         <KeyboardAvoidingView
             behavior="padding"
+            // A flattened view does not receive VoiceOver's escape gesture from its children.
+            collapsable={false}
             onAccessibilityEscape={onBack}
             style={[styles.screen, { backgroundColor: palette.canvas, paddingTop: top }]}>
             {!!title && (

@@ -1,4 +1,4 @@
-import React, { useMemo, useState } from 'react';
+import React, { useMemo, useRef, useState } from 'react';
 import { createGuardedContext } from './guardedContext';
 
 interface OpenDialog {
@@ -6,14 +6,15 @@ interface OpenDialog {
     /** The name of the thing that the dialog is about. */
     subject?: string;
     content: React.ReactNode;
-    /** The user left without choosing. */
-    onDismiss?(): void;
+    /** Called when the dialog is closed or replaced. */
+    onClose?(): void;
 }
 
 interface DialogControls {
-    /** Takes the place of any open dialog, since iOS can't present one while another is leaving. */
+    /** Replaces any open dialog, since iOS cannot present a modal while another is being dismissed. */
     open(dialog: OpenDialog): void;
     close(): void;
+    getCurrent(): OpenDialog | null;
 }
 
 const [ControlsContext, useDialog] = createGuardedContext<DialogControls>('DialogProvider');
@@ -21,7 +22,15 @@ const [OpenContext, useOpenDialog] = createGuardedContext<OpenDialog | null>('Di
 
 const DialogProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
     const [dialog, setDialog] = useState<OpenDialog | null>(null);
-    const controls = useMemo(() => ({ open: setDialog, close: () => setDialog(null) }), []);
+    const currentDialog = useRef(dialog);
+    const controls = useMemo(() => {
+        const replaceDialog = (nextDialog: OpenDialog | null) => {
+            currentDialog.current?.onClose?.();
+            currentDialog.current = nextDialog;
+            setDialog(nextDialog);
+        };
+        return { open: replaceDialog, close: () => replaceDialog(null), getCurrent: () => currentDialog.current };
+    }, []);
     return (
         <ControlsContext value={controls}>
             <OpenContext value={dialog}>{children}</OpenContext>

@@ -18,12 +18,16 @@ export const useAttempt = () => {
     const notify = useNotify();
 
     return async (change: (confirmed: boolean) => Outcome | Promise<Outcome>, subject?: string): Promise<boolean> => {
+        const sourceDialog = dialog.getCurrent();
         let outcome = await change(false);
         if (outcome.kind === 'confirm') {
             const question = QUESTIONS.lock(timeText(outcome.until, uses24Hours));
             outcome = (await confirm({ ...question, subject, destructive: false })) ? await change(true) : outcome;
         }
-        dialog.close();
+        // The user may have opened another dialog while `change` was pending.
+        if (sourceDialog && dialog.getCurrent() === sourceDialog) {
+            dialog.close();
+        }
         if (outcome.kind === 'paywall') {
             navigation.navigate('Paywall', { feature: outcome.feature });
         } else if (outcome.kind !== 'ok' && outcome.kind !== 'confirm') {

@@ -15,14 +15,14 @@ export const useConfirm = () => {
     return ({ title, subject, ...question }: Question) =>
         new Promise<boolean>(resolve => {
             const handleAnswer = (agreed: boolean) => {
-                dialog.close();
                 resolve(agreed);
+                dialog.close();
             };
             dialog.open({
                 title,
                 subject,
                 content: <Confirmation {...question} onAnswer={handleAnswer} />,
-                onDismiss: () => resolve(false),
+                onClose: () => resolve(false),
             });
         });
 };
