@@ -1,6 +1,6 @@
 import React, { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { BREAK_RULE_RANGES } from '../constants/limits';
+import { BREAK_RULE_RANGES, FREE_BREAK_RULE } from '../constants/limits';
 import { EDITOR, INVALID } from '../constants/strings';
 import { useSnapshot } from '../context/BlockerContext';
 import { useLook } from '../context/LookContext';
@@ -27,6 +27,9 @@ const BreakField: React.FC<BreakFieldProps> = ({ form: { draft, propose }, field
     const [typed, setTyped] = useState<string>();
     const [limitMet, setLimitMet] = useState(false);
     const label = EDITOR.breakFields[field];
+    // After a refund every other value needs Pro, so one step has to reach the free value.
+    const distanceToFree = Math.abs(draft[field] - FREE_BREAK_RULE[field]);
+    const step = !pro && distanceToFree > 0 ? distanceToFree : STEPS[field];
 
     const handleChange = (value: number, text?: string) => {
         setTyped(text);
@@ -42,12 +45,12 @@ const BreakField: React.FC<BreakFieldProps> = ({ form: { draft, propose }, field
                     label={label}
                     value={draft[field]}
                     range={BREAK_RULE_RANGES[field]}
-                    step={STEPS[field]}
+                    step={step}
                     onChange={handleChange}
                     onLimit={() => setLimitMet(true)}>
                     <TextInput
                         aria-label={label}
-                        value={typed ?? String(draft[field])}
+                        value={typed ?? (Number.isNaN(draft[field]) ? '' : String(draft[field]))}
                         onChangeText={text => handleChange(typedNumber(text), text)}
                         readOnly={!pro}
                         inputMode="numeric"

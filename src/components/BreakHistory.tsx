@@ -15,7 +15,7 @@ interface BreakHistoryProps {
 
 const BreakHistory: React.FC<BreakHistoryProps> = ({ id }) => {
     const { palette } = useLook();
-    const currentDay = useSnapshot(({ today }) => weekdayOf(startOfDate(today)));
+    const todayWeekday = useSnapshot(({ today }) => weekdayOf(startOfDate(today)));
     const counts = useCard(id)?.breakHistory ?? [];
     const fullHeight = Math.max(FREE_BREAK_RULE.breaksPerDay, ...counts);
     return (
@@ -23,8 +23,8 @@ const BreakHistory: React.FC<BreakHistoryProps> = ({ id }) => {
             <Words tone="inkSoft">{HISTORY.total(counts.reduce((sum, count) => sum + count, 0))}</Words>
             <View style={styles.chart}>
                 {counts.map((count, index) => {
-                    const weekday = (currentDay + 1 + index) % 7;
-                    const isToday = weekday === currentDay;
+                    const weekday = (todayWeekday + 1 + index) % 7;
+                    const isToday = weekday === todayWeekday;
                     const spoken = `${isToday ? CALENDAR.today : CALENDAR.longDays[weekday]}: ${COUNTS.breaks(count)}`;
                     return (
                         <View key={weekday} accessible role="img" aria-label={spoken} style={styles.day}>

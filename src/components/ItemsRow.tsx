@@ -1,13 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import React, { useEffect, useState } from 'react';
+import React, { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CARD, EDITOR, NOTICES } from '../constants/strings';
 import { useBlocker } from '../context/BlockerContext';
 import { useNotify } from '../context/NoticeContext';
 import { useAttempt } from '../hooks/useAttempt';
 import { useBusy } from '../hooks/useBusy';
-import { useCard } from '../hooks/useCard';
 import type { DraftForm } from '../hooks/useDraft';
 import { SPACE } from '../theme/tokens';
 import { itemsText } from '../utils/scheduleText';
@@ -26,17 +25,9 @@ const ItemsRow: React.FC<ItemsRowProps> = ({ form: { draft, errorIn, update, pro
     const blocker = useBlocker();
     const attempt = useAttempt();
     const notify = useNotify();
-    const voided = useCard(draft.id)?.schedule.needsRepick;
     // A new draft has no items, so the error is shown only after an empty pick.
     const [pickedNothing, setPickedNothing] = useState(false);
     const error = pickedNothing ? errorIn('appTokens') : undefined;
-
-    // Access can be revoked while the editor is open.
-    useEffect(() => {
-        if (voided) {
-            update({ needsRepick: true });
-        }
-    }, [update, voided]);
 
     const [picking, handlePick] = useBusy(async () => {
         const outcome = await blocker.pickItems(draft);

@@ -36,7 +36,7 @@ const WeekChart: React.FC<WeekChartProps> = ({ windows }) => {
     const today = useSnapshot(snapshot => snapshot.today);
     const uses24Hours = useSnapshot(snapshot => snapshot.uses24Hours);
     const rows = weekRows(windows, today);
-    const currentDay = weekdayOf(startOfDate(today));
+    const todayWeekday = weekdayOf(startOfDate(today));
     const spoken = [WEEK.title, ...rows.map(({ weekday, bars }) => spokenDay(weekday, bars, uses24Hours))].join('. ');
     const kinds = [...new Set(rows.flatMap(({ bars }) => bars.map(({ kind }) => kind)))].filter(
         kind => kind !== 'window',
@@ -58,7 +58,7 @@ const WeekChart: React.FC<WeekChartProps> = ({ windows }) => {
             <View style={styles.grid}>
                 <View>
                     {rows.map(({ weekday }) => (
-                        <Words key={weekday} {...(weekday === currentDay ? TODAY_LABEL : LABEL)}>
+                        <Words key={weekday} {...(weekday === todayWeekday ? TODAY_LABEL : LABEL)}>
                             {CALENDAR.shortDays[weekday]}
                         </Words>
                     ))}
@@ -76,7 +76,7 @@ const WeekChart: React.FC<WeekChartProps> = ({ windows }) => {
                                         style={[styles.placed, { left: share(start), width: share(end - start) }]}
                                     />
                                 ))}
-                                {weekday === currentDay && <NowLine />}
+                                {weekday === todayWeekday && <NowLine />}
                             </View>
                         ))}
                     </View>

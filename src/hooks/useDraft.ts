@@ -6,6 +6,8 @@ import { useBlocker } from '../context/BlockerContext';
 import { draftSchema } from '../rules/draft';
 import type { Navigator } from '../types/navigation';
 import type { ScheduleDraft } from '../types/schedule';
+import { hasItems } from '../utils/selection';
+import { usePermitted } from './usePermitted';
 
 type Field = keyof ScheduleDraft;
 
@@ -24,7 +26,7 @@ const resolver = valibotResolver(draftSchema);
 export const useDraft = (initial: ScheduleDraft): DraftForm => {
     const navigation = useNavigation<Navigator>();
     const blocker = useBlocker();
-    const { watch, setValue, trigger, formState } = useForm({ defaultValues: initial, resolver });
+    const { watch, getValues, setValue, trigger, formState } = useForm({ defaultValues: initial, resolver });
     const { errors, isDirty } = formState;
     const awaitingPro = useRef<Partial<ScheduleDraft>>(null);
 
@@ -40,6 +42,16 @@ export const useDraft = (initial: ScheduleDraft): DraftForm => {
     useEffect(() => {
         trigger();
     }, [trigger]);
+
+    const permitted = usePermitted();
+    const wasPermitted = useRef(permitted);
+    // A revocation while the editor is open invalidates the draft's tokens.
+    useEffect(() => {
+        if (wasPermitted.current && !permitted && hasItems(getValues())) {
+            update({ needsRepick: true });
+        }
+        wasPermitted.current = permitted;
+    }, [getValues, permitted, update]);
 
     useFocusEffect(
         useCallback(() => {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 import { RUNNING, THREE_APPS } from '../browser/support/seed';
 import { pressControl, renderApp } from './renderApp';
 
@@ -36,4 +37,40 @@ it('closes the dialog after Start now', async () => {
     }
     expect(screen.getByText('Started by you, until 21:00.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
+});
+
+it('keeps a menu open when an earlier, slow toggle completes', async () => {
+    const { phone, advanceTime } = await renderApp(RUNNING);
+    jest.spyOn(phone.ports.screenTime, 'unregister').mockReturnValue(new Promise(resolve => setTimeout(resolve, 2000)));
+    await pressControl('Focus', 'switch');
+    await pressControl('Actions for Focus');
+    await advanceTime(3);
+    expect(screen.getByText('Off')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Duplicate' })).toBeOnTheScreen();
+});
+
+it('steps a refunded break length back to the free value', async () => {
+    await renderApp({ pro: true, schedules: [{ breakMinutes: 10 }], prepare: phone => phone.billing.refund() });
+    for (const name of [/^Edit Focus/, /^Breaks/, 'Decrease minutes per break']) {
+        await pressControl(name);
+    }
+    expect(screen.getByText('3 a day, 5 min each')).toBeOnTheScreen();
+});
+
+it('warns that a new draft needs its apps picked again after a revocation', async () => {
+    const { phone } = await renderApp({});
+    await pressControl('Create');
+    await pressControl(/^Choose apps/);
+    await act(() => phone.setAuthorization('denied'));
+    await pressControl('Save');
+    expect(screen.getByText('Not registered')).toBeOnTheScreen();
+    expect(screen.getByText(/Choose the apps again/)).toBeOnTheScreen();
+});
+
+it('applies the chosen appearance to system UI', async () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    await renderApp({});
+    await pressControl('Settings');
+    await pressControl('Light', 'radio');
+    expect(setColorScheme.mock.calls).toEqual([['dark'], ['light']]);
 });
