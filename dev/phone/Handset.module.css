@@ -16,7 +16,6 @@
     border-radius: inherit;
     background: var(--ground);
     color: var(--label);
-    container-type: size;
     outline: none;
     overflow: clip;
 }
@@ -26,7 +25,7 @@
 }
 
 /* The wallpaper and a shield are dark in both themes. */
-.screen:has(.window [data-dark]) {
+.screen:has(> .otherApp [data-dark]) {
     --bar-ink: #fff;
     --on-bar-ink: #000;
 }
@@ -44,6 +43,11 @@
 
 .window {
     animation: arrive var(--pace) var(--glide);
+}
+
+.otherApp {
+    composes: window;
+    container-type: size;
 }
 
 .suspended {

@@ -27,7 +27,7 @@ const Handset: React.FC<HandsetProps> = ({ children }) => {
                 <StatusBar>{children}</StatusBar>
                 <StillhourWindow inFront={front === STILLHOUR} />
                 {front !== STILLHOUR && (
-                    <div key={front} className={styles.window}>
+                    <div key={front} className={styles.otherApp}>
                         {front === null ? <Launcher /> : <OtherApp name={front} />}
                     </div>
                 )}

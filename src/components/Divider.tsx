@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLook } from '../context/LookContext';
 
@@ -8,4 +8,4 @@ const styles = StyleSheet.create({
     line: { height: 1 },
 });
 
-export default Divider;
+export default memo(Divider);

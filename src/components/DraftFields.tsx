@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Coffee from 'lucide-react-native/icons/coffee';
-import React, { useState } from 'react';
+import React, { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EDITOR } from '../constants/strings';
 import { useSnapshot } from '../context/BlockerContext';
@@ -27,41 +27,43 @@ const DraftFields: React.FC<DraftFieldsProps> = ({ form }) => {
     const [openTitle, setOpenTitle] = useState<string>();
     const breakError = errorIn(...BREAK_FIELDS);
 
-    const oneAtATime = (title: string) => ({
-        title,
-        expanded: openTitle === title,
-        onToggle: () => setOpenTitle(openTitle === title ? undefined : title),
-    });
+    const handleToggle = useCallback(
+        (title: string) => setOpenTitle(current => (current === title ? undefined : title)),
+        [],
+    );
+    const handleNameChange = useCallback((name: string) => update({ name }), [update]);
 
     return (
         <View style={styles.fields}>
-            <NameField name={draft.name} error={errorIn('name')} onChange={name => update({ name })} />
+            <NameField name={draft.name} error={errorIn('name')} onChange={handleNameChange} />
             <ItemsRow form={form} />
             <ExpandingRow
-                {...oneAtATime(EDITOR.days)}
+                title={EDITOR.days}
+                onToggle={handleToggle}
                 icon={CalendarDays}
                 summary={daysText(draft.days)}
                 error={errorIn('days')}>
-                <DayChips days={draft.days} onChange={days => update({ days })} />
+                {openTitle === EDITOR.days && <DayChips days={draft.days} onChange={days => update({ days })} />}
             </ExpandingRow>
             <ExpandingRow
-                {...oneAtATime(EDITOR.time)}
+                title={EDITOR.time}
+                onToggle={handleToggle}
                 icon={Clock}
                 summary={spelledWindowText(draft, uses24Hours)}
                 error={errorIn('startMin', 'endMin')}>
-                <TimeFields form={form} />
+                {openTitle === EDITOR.time && <TimeFields form={form} />}
             </ExpandingRow>
             <ExpandingRow
-                {...oneAtATime(EDITOR.breaks)}
+                title={EDITOR.breaks}
+                onToggle={handleToggle}
                 icon={Coffee}
                 summary={breakError ? undefined : breakRuleText(draft)}
                 error={breakError}
                 proOnly>
-                {BREAK_FIELDS.map(field => (
-                    <BreakField key={field} form={form} field={field} />
-                ))}
+                {openTitle === EDITOR.breaks &&
+                    BREAK_FIELDS.map(field => <BreakField key={field} form={form} field={field} />)}
             </ExpandingRow>
-            <StrictRow form={form} />
+            <StrictRow id={draft.id} strict={draft.strict} onChange={form.propose} />
         </View>
     );
 };

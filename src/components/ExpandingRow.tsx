@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import React, { useRef } from 'react';
+import React, { memo, useRef } from 'react';
 import { type HostInstance, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useLook } from '../context/LookContext';
@@ -16,11 +16,12 @@ import Tappable from './Tappable';
 interface ExpandingRowProps extends FieldRowProps {
     /** Shown while the row is closed too. */
     error?: string;
-    expanded: boolean;
-    onToggle(): void;
+    onToggle(title: string): void;
 }
 
-const ExpandingRow: React.FC<ExpandingRowProps> = ({ error, expanded, onToggle, children, ...face }) => {
+/** Expanded while it has `children`. A collapsed row has none, which lets `memo` skip it. */
+const ExpandingRow: React.FC<ExpandingRowProps> = ({ error, onToggle, children, ...fieldRowProps }) => {
+    const expanded = Boolean(children);
     const scrollIntoView = useScrollIntoView();
     const controls = useRef<HostInstance>(null);
     const flip = {
@@ -30,8 +31,8 @@ const ExpandingRow: React.FC<ExpandingRowProps> = ({ error, expanded, onToggle, 
     } as const;
     return (
         <Card flush edge={error ? 'danger' : 'hairline'}>
-            <Tappable aria-expanded={expanded} onPress={onToggle}>
-                <FieldRow {...face}>
+            <Tappable aria-expanded={expanded} onPress={() => onToggle(fieldRowProps.title)}>
+                <FieldRow {...fieldRowProps}>
                     <Animated.View style={flip}>
                         <Glyph icon={ChevronDown} tone="inkSoft" />
                     </Animated.View>
@@ -53,4 +54,4 @@ const styles = StyleSheet.create({
     controls: { gap: SPACE.tight, paddingHorizontal: SPACE.base, paddingVertical: SPACE.tight },
 });
 
-export default ExpandingRow;
+export default memo(ExpandingRow);

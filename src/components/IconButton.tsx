@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import React from 'react';
+import React, { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../theme/types';
 import Glyph from './Glyph';
@@ -23,4 +23,4 @@ const styles = StyleSheet.create({
     button: { alignItems: 'center' },
 });
 
-export default IconButton;
+export default memo(IconButton);

@@ -1,5 +1,5 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
-import React, { useRef } from 'react';
+import React, { memo, useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { EDITOR } from '../constants/strings';
 import { useLook } from '../context/LookContext';
@@ -64,4 +64,4 @@ const styles = StyleSheet.create({
     },
 });
 
-export default NameField;
+export default memo(NameField);

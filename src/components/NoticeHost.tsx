@@ -1,4 +1,4 @@
-import React, { useEffect } from 'react';
+import React, { useDeferredValue, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Notifier, NotifierRoot } from 'react-native-notifier';
 import { NOTICES } from '../constants/strings';
@@ -18,7 +18,9 @@ const NoticeHost: React.FC = () => {
     const notify = useNotify();
     const hasRefundNotice = useSnapshot(snapshot => snapshot.refundNotice);
     // The refund notice has the lowest priority, and is shown again until the user dismisses it.
-    const notice = useLatestNotice() ?? (hasRefundNotice ? REFUND_NOTICE : null);
+    const pendingNotice = useLatestNotice() ?? (hasRefundNotice ? REFUND_NOTICE : null);
+    // The screen paints the result of a change before the notifier mounts.
+    const notice = useDeferredValue(pendingNotice);
     const { motionMs } = useLook();
 
     useEffect(() => {

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { memo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnapshot } from '../context/BlockerContext';
@@ -7,34 +7,33 @@ import type { ScheduleView } from '../types/snapshot';
 import OverviewPanel from './OverviewPanel';
 import ScheduleCard from './ScheduleCard';
 import TroubleBanners from './TroubleBanners';
-import WeekChart from './WeekChart';
+import WeekOverview from './WeekOverview';
 
-const CARDS_ON_FIRST_SCREEN = 3;
+const INITIAL_CARD_COUNT = 2;
 
 const renderCard = ({ item }: { item: ScheduleView }) => <ScheduleCard card={item} />;
-const keyOf = ({ schedule }: ScheduleView) => schedule.id;
+const getCardKey = ({ schedule }: ScheduleView) => schedule.id;
+
+const ListHeader = memo(() => (
+    <View style={styles.header}>
+        <TroubleBanners />
+        <OverviewPanel />
+        <WeekOverview />
+    </View>
+));
 
 const ScheduleList: React.FC = () => {
     const { bottom } = useSafeAreaInsets();
     const cards = useSnapshot(snapshot => snapshot.cards);
-    const windows = cards
-        .filter(({ schedule, nextAt }) => schedule.enabled && nextAt !== null)
-        .map(({ schedule, strict }) => ({ ...schedule, strict }));
     return (
         <FlatList
             data={cards}
             renderItem={renderCard}
-            keyExtractor={keyOf}
-            initialNumToRender={CARDS_ON_FIRST_SCREEN}
-            windowSize={5}
+            keyExtractor={getCardKey}
+            initialNumToRender={INITIAL_CARD_COUNT}
+            windowSize={3}
             contentContainerStyle={[styles.list, { paddingBottom: bottom + SPACE.base }]}
-            ListHeaderComponent={
-                <View style={styles.header}>
-                    <TroubleBanners />
-                    <OverviewPanel />
-                    <WeekChart windows={windows} />
-                </View>
-            }
+            ListHeaderComponent={ListHeader}
         />
     );
 };

@@ -1,18 +1,18 @@
-import React, { useState } from 'react';
+import React, { memo, useState } from 'react';
 import { useBlocker } from '../context/BlockerContext';
 import { useAttempt } from '../hooks/useAttempt';
-import type { ScheduleView } from '../types/snapshot';
 import Toggle from './Toggle';
 
 interface ScheduleSwitchProps {
-    card: ScheduleView;
+    id: string;
+    name: string;
+    enabled: boolean;
+    locked: boolean;
 }
 
-const ScheduleSwitch: React.FC<ScheduleSwitchProps> = ({ card }) => {
+const ScheduleSwitch: React.FC<ScheduleSwitchProps> = ({ id, name, enabled, locked }) => {
     const blocker = useBlocker();
     const attempt = useAttempt();
-    const { id, name, enabled } = card.schedule;
-    const locked = enabled && card.lockedUntil !== null;
     // It moves at the tap, since iOS can take a while over the monitors, and moves back if the change is refused.
     const [requested, setRequested] = useState<boolean>();
 
@@ -25,4 +25,4 @@ const ScheduleSwitch: React.FC<ScheduleSwitchProps> = ({ card }) => {
     return <Toggle label={name} on={requested ?? enabled} dimmed={locked} onChange={handleChange} />;
 };
 
-export default ScheduleSwitch;
+export default memo(ScheduleSwitch);

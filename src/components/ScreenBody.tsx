@@ -1,4 +1,4 @@
-import React, { useRef } from 'react';
+import React, { useCallback, useRef } from 'react';
 import { type HostInstance, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '../context/LookContext';
@@ -16,19 +16,22 @@ const ScreenBody: React.FC<ScreenBodyProps> = ({ footer, style, children }) => {
     const { motionMs } = useLook();
     const scrollView = useRef<React.ComponentRef<typeof ScrollView>>(null);
 
-    const scrollIntoView = (view: HostInstance | null) => {
-        const viewport = scrollView.current?.getNativeScrollRef();
-        if (!view || !viewport) {
-            return;
-        }
-        const hiddenHeight = view.getBoundingClientRect().bottom - viewport.getBoundingClientRect().bottom;
-        if (hiddenHeight > 0) {
-            scrollView.current?.scrollTo({
-                y: viewport.scrollTop + hiddenHeight + SPACE.tight,
-                animated: motionMs > 0,
-            });
-        }
-    };
+    const scrollIntoView = useCallback(
+        (view: HostInstance | null) => {
+            const viewport = scrollView.current?.getNativeScrollRef();
+            if (!view || !viewport) {
+                return;
+            }
+            const hiddenHeight = view.getBoundingClientRect().bottom - viewport.getBoundingClientRect().bottom;
+            if (hiddenHeight > 0) {
+                scrollView.current?.scrollTo({
+                    y: viewport.scrollTop + hiddenHeight + SPACE.tight,
+                    animated: motionMs > 0,
+                });
+            }
+        },
+        [motionMs],
+    );
 
     return (
         <>

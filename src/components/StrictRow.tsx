@@ -1,31 +1,32 @@
 import Lock from 'lucide-react-native/icons/lock';
-import React from 'react';
+import React, { memo } from 'react';
 import { COMMON, EDITOR } from '../constants/strings';
-import type { DraftForm } from '../hooks/useDraft';
 import { useStrictLock } from '../hooks/useStrictLock';
 import Card from './Card';
 import FieldRow from './FieldRow';
 import Toggle from './Toggle';
 
 interface StrictRowProps {
-    form: DraftForm;
+    id: string;
+    strict: boolean;
+    onChange(changes: { strict: boolean }): void;
 }
 
-const StrictRow: React.FC<StrictRowProps> = ({ form: { draft, propose } }) => {
-    const { locked, unlessLocked } = useStrictLock(draft.id);
-    const flip = () => propose({ strict: !draft.strict });
+const StrictRow: React.FC<StrictRowProps> = ({ id, strict, onChange }) => {
+    const { locked, unlessLocked } = useStrictLock(id);
+    const toggleStrict = () => onChange({ strict: !strict });
     return (
         <Card flush>
             <FieldRow icon={Lock} title={COMMON.strict} summary={EDITOR.strictText} proOnly>
                 <Toggle
                     label={COMMON.strict}
-                    on={draft.strict}
-                    dimmed={locked && draft.strict}
-                    onChange={draft.strict ? unlessLocked(flip) : flip}
+                    on={strict}
+                    dimmed={locked && strict}
+                    onChange={strict ? unlessLocked(toggleStrict) : toggleStrict}
                 />
             </FieldRow>
         </Card>
     );
 };
 
-export default StrictRow;
+export default memo(StrictRow);

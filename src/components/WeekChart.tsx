@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CALENDAR, WEEK } from '../constants/strings';
 import { useSnapshot } from '../context/BlockerContext';
@@ -105,4 +105,4 @@ const styles = StyleSheet.create({
     hour: { minWidth: '25%' },
 });
 
-export default WeekChart;
+export default memo(WeekChart);

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useLook } from '../context/LookContext';
 import { FONT_SIZE, FONT_WEIGHT } from '../theme/tokens';
@@ -46,4 +46,4 @@ const styles = StyleSheet.create({
     centered: { textAlign: 'center' },
 });
 
-export default Words;
+export default memo(Words);

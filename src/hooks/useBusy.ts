@@ -1,21 +1,25 @@
 import { useRef, useState } from 'react';
 
-/** Wraps an action so that a second tap is ignored until the first has finished. */
+/** An action that finishes sooner shows no spinner, which would only flicker. */
+const SPINNER_DELAY_MS = 80;
+
+/** Wraps `action` so that a second tap is ignored until the first has finished. */
 export const useBusy = <Args extends unknown[]>(action: (...args: Args) => unknown) => {
     const [busy, setBusy] = useState(false);
-    const running = useRef(false);
+    const isRunning = useRef(false);
 
-    const run = (...args: Args): void => {
-        const result = running.current ? undefined : action(...args);
+    const runAction = (...args: Args): void => {
+        const result = isRunning.current ? undefined : action(...args);
         if (result instanceof Promise) {
-            running.current = true;
-            setBusy(true);
+            isRunning.current = true;
+            const spinnerTimer = setTimeout(() => setBusy(true), SPINNER_DELAY_MS);
             result.finally(() => {
-                running.current = false;
+                clearTimeout(spinnerTimer);
+                isRunning.current = false;
                 setBusy(false);
             });
         }
     };
 
-    return [busy, run] as const;
+    return [busy, runAction] as const;
 };

@@ -1,6 +1,8 @@
 import { useSnapshot } from '../context/BlockerContext';
-import type { ScheduleView } from '../types/snapshot';
+import type { ScheduleView, Snapshot } from '../types/snapshot';
 
 /** Undefined for a schedule that is not saved yet, or is gone. */
-export const useCard = (id: string): ScheduleView | undefined =>
-    useSnapshot(({ cards }) => cards.find(({ schedule }) => schedule.id === id));
+export const findCard = ({ cards }: Snapshot, id: string): ScheduleView | undefined =>
+    cards.find(({ schedule }) => schedule.id === id);
+
+export const useCard = (id: string) => useSnapshot(snapshot => findCard(snapshot, id));

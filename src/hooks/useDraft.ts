@@ -39,9 +39,26 @@ export const useDraft = (initial: ScheduleDraft): DraftForm => {
         [setValue, trigger],
     );
 
+    const propose = useCallback(
+        (changes: Partial<ScheduleDraft>) => {
+            // Only `changes` is checked, or a refund during editing would block the edits that remove Pro features.
+            const feature = blocker.proNeededFor({ ...initial, ...changes });
+            if (feature) {
+                awaitingPro.current = changes;
+                navigation.navigate('Paywall', { feature });
+            } else {
+                update(changes);
+            }
+        },
+        [blocker, initial, navigation, update],
+    );
+
+    // Only a new draft starts out invalid, and validating costs a render.
     useEffect(() => {
-        trigger();
-    }, [trigger]);
+        if (!hasItems(initial)) {
+            trigger();
+        }
+    }, [initial, trigger]);
 
     const permitted = usePermitted();
     const wasPermitted = useRef(permitted);
@@ -68,15 +85,6 @@ export const useDraft = (initial: ScheduleDraft): DraftForm => {
         errorIn: (...fields) =>
             (fields.length > 0 ? fields.map(field => errors[field]) : Object.values(errors)).find(Boolean)?.message,
         update,
-        propose(changes) {
-            // Judged alone, or a refund in mid-edit would bar the very changes that make the draft free again.
-            const feature = blocker.proNeededFor({ ...initial, ...changes });
-            if (feature) {
-                awaitingPro.current = changes;
-                navigation.navigate('Paywall', { feature });
-            } else {
-                update(changes);
-            }
-        },
+        propose,
     };
 };

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useBlocker } from '../context/BlockerContext';
 import type { Navigator } from '../types/navigation';
 import type { ScheduleDraft } from '../types/schedule';
@@ -7,12 +8,15 @@ import type { ScheduleDraft } from '../types/schedule';
 export const useOpenDraft = () => {
     const navigation = useNavigation<Navigator>();
     const blocker = useBlocker();
-    return (draft: ScheduleDraft): void => {
-        const feature = blocker.proNeededFor(draft);
-        if (feature) {
-            navigation.navigate('Paywall', { feature });
-        } else {
-            navigation.navigate('Editor', { draft });
-        }
-    };
+    return useCallback(
+        (draft: ScheduleDraft): void => {
+            const feature = blocker.proNeededFor(draft);
+            if (feature) {
+                navigation.navigate('Paywall', { feature });
+            } else {
+                navigation.navigate('Editor', { draft });
+            }
+        },
+        [blocker, navigation],
+    );
 };

@@ -1,11 +1,13 @@
+import { useSnapshot } from '../context/BlockerContext';
 import { useAttempt } from './useAttempt';
-import { useCard } from './useCard';
+import { findCard } from './useCard';
 
 /** Lets a control say "Strict until" at the tap, rather than after a question that could lead nowhere. */
 export const useStrictLock = (id: string) => {
     const attempt = useAttempt();
-    const until = useCard(id)?.lockedUntil ?? null;
+    const until = useSnapshot(snapshot => findCard(snapshot, id)?.lockedUntil ?? null);
     return {
+        lockedUntil: until,
         locked: until !== null,
         unlessLocked: (action: () => unknown) =>
             until === null ? action : () => attempt(() => ({ kind: 'strict', until })),

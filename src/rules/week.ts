@@ -1,5 +1,7 @@
+import type { Setup } from '../types/schedule';
 import type { LocalDate } from '../types/time';
 import { DAY_MINUTES, MONDAY_FIRST, startOfDate, weekdayOf, wrap } from '../utils/localTime';
+import { enforce } from './enforcement';
 import { occurrenceOn, type PausableWindow, unpaused } from './windows';
 
 /** In the order that they are drawn, so that strict lies on top. */
@@ -17,6 +19,10 @@ export interface Bar {
 export interface WeekWindow extends PausableWindow {
     strict: boolean;
 }
+
+/** The windows that shield something under the tier of `setup`. */
+export const selectWeekWindows = (setup: Setup): WeekWindow[] =>
+    enforce(setup).flatMap(({ schedule, weekly }) => (weekly ? { ...schedule, strict: weekly.strict } : []));
 
 const merged = (bars: Bar[]): Bar[] => {
     const result: Bar[] = [];

@@ -1,0 +1,73 @@
+import Lock from 'lucide-react-native/icons/lock';
+import React, { memo, useDeferredValue } from 'react';
+import { COMMON, EDITOR, PERMISSION } from '../constants/strings';
+import { useBlocker, useSnapshot } from '../context/BlockerContext';
+import { useAttempt } from '../hooks/useAttempt';
+import { useDraft } from '../hooks/useDraft';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useStrictLock } from '../hooks/useStrictLock';
+import type { ScheduleDraft } from '../types/schedule';
+import { timeText } from '../utils/timeText';
+import Banner from './Banner';
+import Button from './Button';
+import DeleteButton from './DeleteButton';
+import DraftFields from './DraftFields';
+import PermissionBanner from './PermissionBanner';
+import PresetPicker from './PresetPicker';
+import ScreenBody from './ScreenBody';
+import WeekChart from './WeekChart';
+import Words from './Words';
+
+interface ScheduleFormProps {
+    initialDraft: ScheduleDraft;
+    isNew: boolean;
+}
+
+const ScheduleForm: React.FC<ScheduleFormProps> = ({ initialDraft, isNew }) => {
+    const blocker = useBlocker();
+    const attempt = useAttempt();
+    const uses24Hours = useSnapshot(snapshot => snapshot.uses24Hours);
+    const { lockedUntil } = useStrictLock(initialDraft.id);
+    const form = useDraft(initialDraft);
+    const closeEditor = useLeaveGuard(form.changed);
+    const { draft } = form;
+    const firstError = form.errorIn();
+    // The chart renders at low priority, so that it does not delay typing.
+    const chartWindows = useDeferredValue([draft]);
+
+    const handleSave = async () => {
+        if (await attempt(confirmed => blocker.save(draft, confirmed), draft.name)) {
+            closeEditor();
+        }
+    };
+
+    const footer = (
+        <>
+            {!!firstError && (
+                <Words size="small" tone="inkSoft" centered>
+                    {firstError}
+                </Words>
+            )}
+            <Button title={EDITOR.save} variant="go" large dimmed={!!firstError} onPress={handleSave} />
+        </>
+    );
+
+    return (
+        <ScreenBody footer={footer}>
+            <PermissionBanner text={PERMISSION.savingText} />
+            {lockedUntil !== null && (
+                <Banner
+                    icon={Lock}
+                    title={COMMON.strictUntil(timeText(lockedUntil, uses24Hours))}
+                    text={EDITOR.lockedText}
+                />
+            )}
+            {isNew && <PresetPicker onPick={form.update} />}
+            <DraftFields form={form} />
+            <WeekChart windows={chartWindows} />
+            {!isNew && <DeleteButton schedule={initialDraft} onDeleted={closeEditor} />}
+        </ScreenBody>
+    );
+};
+
+export default memo(ScheduleForm);
