@@ -17,6 +17,10 @@ const hermesc = path.join(
     `hermesc/${process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'}/hermesc`,
 );
 
+// The Linux build of hermesc is x86-64 only.
+const needsEmulation = process.platform === 'linux' && process.arch !== 'x64';
+const runHermesc = (args: string[]) => (needsEmulation ? run('qemu-x86_64', [hermesc, ...args]) : run(hermesc, args));
+
 // The same options as Xcode's "Bundle React Native code and images" phase.
 beforeAll(() => {
     const options = '--platform ios --entry-file index.js --dev false --minify false'.split(' ');
@@ -32,7 +36,7 @@ describe('the iOS release bundle', () => {
     });
 
     it('compiles to bytecode within its budget', () => {
-        run(hermesc, ['-emit-binary', '-O', '-w', '-out', bytecode, bundle]);
+        runHermesc(['-emit-binary', '-O', '-w', '-out', bytecode, bundle]);
         expect(statSync(bytecode).size).toBeLessThanOrEqual(MOST_BYTECODE_BYTES);
     });
 });
