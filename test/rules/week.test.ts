@@ -1,4 +1,4 @@
-import { weekRows, type WeekWindow } from '../../src/rules/week';
+import { selectWeekWindows, weekRows, type WeekWindow } from '../../src/rules/week';
 import { hours, scheduleWith } from './samples';
 
 const WEDNESDAY = '2027-02-03';
@@ -55,4 +55,13 @@ test('a pause marks the days through its date, and rows before today stand for n
 test('a night that starts on the last paused date is paused whole', () => {
     const bars = listBars({ days: [3, 4], ...hours('22:00-06:00'), pausedThrough: WEDNESDAY });
     expect(bars).toEqual(['Wed paused 22-24', 'Thu paused 0-6', 'Thu window 22-24', 'Fri window 0-6']);
+});
+
+test('a disabled schedule is not in the week', () => {
+    expect(selectWeekWindows({ schedules: [scheduleWith({ enabled: false })], pro: true })).toEqual([]);
+});
+
+test('a strict schedule is not marked strict after a refund', () => {
+    const schedules = [scheduleWith({ strict: true })];
+    expect(selectWeekWindows({ schedules, pro: false })).toMatchObject([{ strict: false }]);
 });
