@@ -21,7 +21,7 @@ interface ItemsRowProps {
     form: DraftForm;
 }
 
-const ItemsRow: React.FC<ItemsRowProps> = ({ form: { draft, errorIn, update, propose } }) => {
+const ItemsRow: React.FC<ItemsRowProps> = ({ form: { draft, errorIn, propose } }) => {
     const blocker = useBlocker();
     const attempt = useAttempt();
     const notify = useNotify();
