@@ -9,6 +9,7 @@ import { usePorts } from '../context/PortsContext';
 import { RADIUS, SPACE } from '../theme/tokens';
 import Appear from './Appear';
 import Card from './Card';
+import DoubleTapGuard from './DoubleTapGuard';
 import IconButton from './IconButton';
 import Words from './Words';
 
@@ -54,6 +55,7 @@ const DialogHost: React.FC = () => {
                     </ScrollView>
                 </Card>
             </Appear>
+            <DoubleTapGuard key={dialog.title} />
         </Modal>
     );
 };

@@ -9,7 +9,9 @@ import { outcomeText } from '../utils/outcomeText';
 import { timeText } from '../utils/timeText';
 import { useConfirm } from './useConfirm';
 
-/** Sees a change through: asks before a lock, opens the Paywall or says why not. Resolves to whether it was made. */
+const LOCK_END_TOLERANCE_MINUTES = 1;
+
+/** Runs `change` and handles its outcome with a confirmation, the Paywall or a notice. Resolves to true if applied. */
 export const useAttempt = () => {
     const navigation = useNavigation<Navigator>();
     const uses24Hours = useSnapshot(snapshot => snapshot.uses24Hours);
@@ -20,9 +22,17 @@ export const useAttempt = () => {
     return async (change: (confirmed: boolean) => Outcome | Promise<Outcome>, subject?: string): Promise<boolean> => {
         const sourceDialog = dialog.getCurrent();
         let outcome = await change(false);
-        if (outcome.kind === 'confirm') {
-            const question = QUESTIONS.lock(timeText(outcome.until, uses24Hours));
-            outcome = (await confirm({ ...question, subject, destructive: false })) ? await change(true) : outcome;
+        while (outcome.kind === 'confirm') {
+            const shownLockEnd = outcome.until;
+            const question = QUESTIONS.lock(timeText(shownLockEnd, uses24Hours));
+            if (!(await confirm({ ...question, subject, destructive: false }))) {
+                return false;
+            }
+            // The lock's end can move while the dialog is open, and a later end needs a new confirmation.
+            outcome = await change(false);
+            if (outcome.kind === 'confirm' && outcome.until <= shownLockEnd + LOCK_END_TOLERANCE_MINUTES) {
+                outcome = await change(true);
+            }
         }
         // The user may have opened another dialog while `change` was pending.
         if (sourceDialog && dialog.getCurrent() === sourceDialog) {
@@ -30,7 +40,7 @@ export const useAttempt = () => {
         }
         if (outcome.kind === 'paywall') {
             navigation.navigate('Paywall', { feature: outcome.feature });
-        } else if (outcome.kind !== 'ok' && outcome.kind !== 'confirm') {
+        } else if (outcome.kind !== 'ok') {
             notify({ text: outcomeText(outcome, uses24Hours), kind: outcome.kind === 'strict' ? 'locked' : 'warning' });
         }
         return outcome.kind === 'ok';

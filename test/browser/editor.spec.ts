@@ -114,3 +114,11 @@ test('an expanded row scrolls into view on a small screen', async ({ launch, app
     await app.row('Breaks').click();
     await expect(app.field('Minutes between breaks')).toBeInViewport({ ratio: 1 });
 });
+
+test('a double tap on Delete leaves its confirmation open', async ({ launch, app }) => {
+    await launch(RUNNING);
+    await app.edit('Focus');
+    await app.button('Delete schedule').dblclick();
+    await app.choose('Cancel');
+    await expect(app.heading('Edit schedule')).toBeVisible();
+});
