@@ -28,7 +28,7 @@ const BreakField: React.FC<BreakFieldProps> = ({ form: { draft, propose }, field
     const [limitMet, setLimitMet] = useState(false);
     const label = EDITOR.breakFields[field];
     // After a refund every other value needs Pro, so one step has to reach the free value.
-    const distanceToFree = Math.abs(draft[field] - FREE_BREAK_RULE[field]);
+    const distanceToFree = Math.abs((draft[field] || 0) - FREE_BREAK_RULE[field]);
     const step = !pro && distanceToFree > 0 ? distanceToFree : STEPS[field];
 
     const handleChange = (value: number, text?: string) => {

@@ -1,11 +1,13 @@
 import Lock from 'lucide-react-native/icons/lock';
 import React, { memo, useDeferredValue } from 'react';
-import { COMMON, EDITOR, PERMISSION } from '../constants/strings';
+import { COMMON, EDITOR, NOTICES, PERMISSION } from '../constants/strings';
 import { useBlocker, useSnapshot } from '../context/BlockerContext';
+import { useNotify } from '../context/NoticeContext';
 import { useAttempt } from '../hooks/useAttempt';
 import { useDraft } from '../hooks/useDraft';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useStrictLock } from '../hooks/useStrictLock';
+import { VISIBLE_CARD_COUNT } from '../theme/tokens';
 import type { ScheduleDraft } from '../types/schedule';
 import { timeText } from '../utils/timeText';
 import Banner from './Banner';
@@ -26,6 +28,8 @@ interface ScheduleFormProps {
 const ScheduleForm: React.FC<ScheduleFormProps> = ({ initialDraft, isNew }) => {
     const blocker = useBlocker();
     const attempt = useAttempt();
+    const notify = useNotify();
+    const isListLong = useSnapshot(({ cards }) => cards.length >= VISIBLE_CARD_COUNT);
     const uses24Hours = useSnapshot(snapshot => snapshot.uses24Hours);
     const { lockedUntil } = useStrictLock(initialDraft.id);
     const form = useDraft(initialDraft);
@@ -38,6 +42,9 @@ const ScheduleForm: React.FC<ScheduleFormProps> = ({ initialDraft, isNew }) => {
     const handleSave = async () => {
         if (await attempt(confirmed => blocker.save(draft, confirmed), draft.name)) {
             closeEditor();
+            if (isNew && isListLong) {
+                notify({ text: NOTICES.added, kind: 'done' });
+            }
         }
     };
 
@@ -62,7 +69,7 @@ const ScheduleForm: React.FC<ScheduleFormProps> = ({ initialDraft, isNew }) => {
                     text={EDITOR.lockedText}
                 />
             )}
-            {isNew && <PresetPicker onPick={form.update} />}
+            {isNew && <PresetPicker onPick={form.applyPreset} />}
             <DraftFields form={form} />
             <WeekChart windows={chartWindows} />
             {!isNew && <DeleteButton schedule={initialDraft} onDeleted={closeEditor} />}

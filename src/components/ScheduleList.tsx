@@ -2,14 +2,12 @@ import React, { memo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnapshot } from '../context/BlockerContext';
-import { SPACE } from '../theme/tokens';
+import { SPACE, VISIBLE_CARD_COUNT } from '../theme/tokens';
 import type { ScheduleView } from '../types/snapshot';
 import OverviewPanel from './OverviewPanel';
 import ScheduleCard from './ScheduleCard';
 import TroubleBanners from './TroubleBanners';
 import WeekOverview from './WeekOverview';
-
-const INITIAL_CARD_COUNT = 2;
 
 const renderCard = ({ item }: { item: ScheduleView }) => <ScheduleCard card={item} />;
 const getCardKey = ({ schedule }: ScheduleView) => schedule.id;
@@ -30,8 +28,8 @@ const ScheduleList: React.FC = () => {
             data={cards}
             renderItem={renderCard}
             keyExtractor={getCardKey}
-            initialNumToRender={INITIAL_CARD_COUNT}
-            windowSize={3}
+            initialNumToRender={VISIBLE_CARD_COUNT}
+            windowSize={5}
             contentContainerStyle={[styles.list, { paddingBottom: bottom + SPACE.base }]}
             ListHeaderComponent={ListHeader}
         />

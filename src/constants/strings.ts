@@ -322,6 +322,7 @@ export const QUESTIONS = {
 
 export const NOTICES = {
     refund: 'Your Pro purchase was refunded. Only your oldest schedule runs now, on the free terms. Nothing was erased, and a strict window that is running finishes first.',
+    added: 'Saved at the end of your list.',
     storageFailed: 'That couldn’t be saved, so nothing changed. Check your iPhone’s storage and try again.',
     pickerFailed: 'The app picker closed unexpectedly. Nothing changed, so try again.',
     notStarted: (reason: string) => `Nothing was started. ${reason}`,

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useBlocker } from '../context/BlockerContext';
 import { draftSchema } from '../rules/draft';
 import type { Navigator } from '../types/navigation';
-import type { ScheduleDraft } from '../types/schedule';
+import type { ScheduleDraft, WeeklyWindow } from '../types/schedule';
 import { hasItems } from '../utils/selection';
 import { usePermitted } from './usePermitted';
 
@@ -17,6 +17,8 @@ export interface DraftForm {
     /** The first message for any of these fields, or for any at all when none is named. */
     errorIn(...fields: Field[]): string | undefined;
     update(changes: Partial<ScheduleDraft>): void;
+    /** As `update`, but keeps a name that the user typed. */
+    applyPreset(fields: WeeklyWindow & { name: string }): void;
     /** As `update`, but changes that need Pro open the Paywall, and are applied only if it is bought. */
     propose(changes: Partial<ScheduleDraft>): void;
 }
@@ -53,6 +55,17 @@ export const useDraft = (initial: ScheduleDraft): DraftForm => {
         [blocker, initial, navigation, update],
     );
 
+    const suggestedName = useRef(initial.name);
+    const applyPreset = useCallback(
+        ({ name, ...window }: WeeklyWindow & { name: string }) => {
+            const currentName = getValues('name').trim();
+            const hasTypedName = currentName !== '' && currentName !== suggestedName.current;
+            suggestedName.current = name;
+            update(hasTypedName ? window : { ...window, name });
+        },
+        [getValues, update],
+    );
+
     // Only a new draft starts out invalid, and validating costs a render.
     useEffect(() => {
         if (!hasItems(initial)) {
@@ -65,10 +78,10 @@ export const useDraft = (initial: ScheduleDraft): DraftForm => {
     // A revocation while the editor is open invalidates the draft's tokens.
     useEffect(() => {
         if (wasPermitted.current && !permitted && hasItems(getValues())) {
-            update({ needsRepick: true });
+            setValue('needsRepick', true);
         }
         wasPermitted.current = permitted;
-    }, [getValues, permitted, update]);
+    }, [getValues, permitted, setValue]);
 
     useFocusEffect(
         useCallback(() => {
@@ -85,6 +98,7 @@ export const useDraft = (initial: ScheduleDraft): DraftForm => {
         errorIn: (...fields) =>
             (fields.length > 0 ? fields.map(field => errors[field]) : Object.values(errors)).find(Boolean)?.message,
         update,
+        applyPreset,
         propose,
     };
 };

@@ -1,9 +1,9 @@
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import Checkup from '../components/Checkup';
@@ -71,8 +71,8 @@ const SettingsScreen: React.FC<RouteProps<'Settings'>> = ({ navigation }) => {
                         <Divider />
                     </>
                 )}
-                <ListRow icon={Stethoscope} title={CHECKUP.title} opens onPress={handleCheckup} />
-                <ListRow icon={BadgeCheck} title={SETTINGS.plan}>
+                <ListRow icon={CircleQuestionMark} title={CHECKUP.title} opens onPress={handleCheckup} />
+                <ListRow icon={CircleCheck} title={SETTINGS.plan}>
                     <Words weight="semibold" tone={pro ? 'positive' : 'inkSoft'}>
                         {pro ? COMMON.pro : PRICING.free}
                     </Words>

@@ -14,4 +14,7 @@ export const TARGET = 44;
 /** For text inside a shape that can't grow with it. */
 export const FIXED_SHAPE_FONT_SCALE = 1.3;
 
+/** The schedule cards that fit on Home without scrolling. */
+export const VISIBLE_CARD_COUNT = 2;
+
 export const MOTION_MS = 180;

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 import { RUNNING, THREE_APPS } from '../browser/support/seed';
 import { pressControl, renderApp } from './renderApp';
@@ -73,4 +73,31 @@ it('applies the chosen appearance to system UI', async () => {
     await pressControl('Settings');
     await pressControl('Light', 'radio');
     expect(setColorScheme.mock.calls).toEqual([['dark'], ['light']]);
+});
+
+it('asks again when the end of a lock moved while its confirmation was open', async () => {
+    const schedules = [{ strict: true, allDay: true, enabled: false }];
+    const { advanceTime } = await renderApp({ pro: true, time: '2030-01-07T23:58', schedules });
+    await pressControl('Focus', 'switch');
+    await advanceTime(300);
+    await pressControl('Lock');
+    expect(screen.getByText('Off')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Lock' })).toBeOnTheScreen();
+});
+
+it('keeps a typed name when a preset is applied', async () => {
+    await renderApp({});
+    await pressControl('Create');
+    await userEvent.paste(screen.getByLabelText('Name'), 'Thesis');
+    await pressControl('Study');
+    expect(screen.getByText('16:00–19:00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Thesis');
+});
+
+it('shows a notice when a new card is added below the visible ones', async () => {
+    await renderApp({ pro: true, schedules: [{}, {}] });
+    for (const name of ['New schedule', /^Choose apps/, 'Save']) {
+        await pressControl(name);
+    }
+    expect(screen.getByText('Saved at the end of your list.')).toBeOnTheScreen();
 });
