@@ -1,8 +1,8 @@
-/* The closest match to the iPhone's font, for systems that lack it. */
+/* The closest match to the iPhone's font, for systems that lack it. Inlined, so that using the app causes no request. */
 @font-face {
     font-family: 'Inter Variable';
     font-weight: 100 900;
-    src: url('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2');
+    src: url('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2?inline');
     size-adjust: 95%;
 }
 

@@ -1,10 +1,12 @@
 import React from 'react';
+import { hasItems } from '../../src/utils/selection';
 import { useSimulated, useSimulator } from '../simulator/SimulatorContext';
 import styles from './HomeIndicator.module.css';
 
 const HomeIndicator: React.FC = () => {
     const { switchTo } = useSimulator();
-    const known = useSimulated(({ saved }) => saved.hasGoneHome);
+    // The label first appears when the home screen has a shielded app to show.
+    const hidesLabel = useSimulated(({ saved }) => saved.hasGoneHome || !hasItems(saved.phone.settings.shields));
     const atHome = useSimulated(({ saved }) => saved.front === null);
     const handleGoHome = () => switchTo(null);
 
@@ -14,7 +16,7 @@ const HomeIndicator: React.FC = () => {
     return (
         <button
             className={styles.indicator}
-            data-known={known}
+            data-known={hidesLabel}
             data-at-home={atHome}
             onClick={handleGoHome}
             onPointerDown={handlePointerDown}

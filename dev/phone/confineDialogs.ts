@@ -18,7 +18,7 @@ export const confineDialogs = (host: HTMLElement): (() => void) => {
 
     // A Modal listens on the document, so each event is stopped one step short of it.
     const stopOutside = (event: Event) => {
-        if (event.target instanceof Element && event.target !== document.body && !host.contains(event.target)) {
+        if (event.target instanceof Element && !event.target.contains(host) && !host.contains(event.target)) {
             event.stopPropagation();
         }
     };
