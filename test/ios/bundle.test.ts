@@ -36,7 +36,7 @@ describe('the iOS release bundle', () => {
     });
 
     it('compiles to bytecode within its budget', () => {
-        runHermesc(['-emit-binary', '-O', '-w', '-out', bytecode, bundle]);
+        runHermesc(['-emit-binary', '-O', '-output-source-map', '-w', '-out', bytecode, bundle]);
         expect(statSync(bytecode).size).toBeLessThanOrEqual(MOST_BYTECODE_BYTES);
     });
 });
