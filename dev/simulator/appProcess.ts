@@ -1,8 +1,16 @@
 import type { ServicePorts, Unsubscribe } from '../../src/types/ports';
 
+/** Unlike `setTimeout`, a message has no minimum delay. */
+const waitForNextTask = () =>
+    new Promise(resolve => {
+        const channel = new MessageChannel();
+        channel.port1.onmessage = resolve;
+        channel.port2.postMessage(null);
+    });
+
 /** One run of Stillhour. While it is suspended its timers and listeners wait, as they do on iOS. */
 export const createAppProcess = (system: ServicePorts, id: number) => {
-    const { clock, screenTime, billing } = system;
+    const { clock, store, screenTime, billing } = system;
     let waiting: (() => unknown)[] | null = null;
 
     const whileRunning =
@@ -24,6 +32,11 @@ export const createAppProcess = (system: ServicePorts, id: number) => {
             ...clock,
             at: (instant, listener) => whileRunning<[]>(due => clock.at(instant, due))(listener),
             onChange: whileRunning(clock.onChange),
+        },
+        store: {
+            ...store,
+            // Every action starts with a read. A native module answers in a later task, so the screen can paint first.
+            read: key => waitForNextTask().then(() => store.read(key)),
         },
         screenTime: { ...screenTime, onAuthorizationChange: whileRunning(screenTime.onAuthorizationChange) },
         billing: { ...billing, onOwnershipChange: whileRunning(billing.onOwnershipChange) },

@@ -1,8 +1,5 @@
 import { useRef, useState } from 'react';
 
-/** An action that finishes sooner shows no spinner, which would only flicker. */
-const SPINNER_DELAY_MS = 80;
-
 /** Wraps `action` so that a second tap is ignored until the first has finished. */
 export const useBusy = <Args extends unknown[]>(action: (...args: Args) => unknown) => {
     const [busy, setBusy] = useState(false);
@@ -12,9 +9,8 @@ export const useBusy = <Args extends unknown[]>(action: (...args: Args) => unkno
         const result = isRunning.current ? undefined : action(...args);
         if (result instanceof Promise) {
             isRunning.current = true;
-            const spinnerTimer = setTimeout(() => setBusy(true), SPINNER_DELAY_MS);
+            setBusy(true);
             result.finally(() => {
-                clearTimeout(spinnerTimer);
                 isRunning.current = false;
                 setBusy(false);
             });

@@ -103,6 +103,7 @@ test('a double tap on Save creates one schedule', async ({ launch, app, page }) 
     await app.tap('Create');
     await app.pick(THREE_APPS);
     await app.button('Save').dblclick();
+    await expect(app.card('Focus')).toBeVisible();
     await page.reload();
     await expect(app.card(/^Focus/)).toHaveCount(1);
 });
