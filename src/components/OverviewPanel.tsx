@@ -39,14 +39,14 @@ const summarize = ({ status, overview, cards, today, uses24Hours }: Snapshot): S
     if (items && shieldingUntil !== null) {
         return { headline, detail: OVERVIEW.until(timeText(shieldingUntil, uses24Hours)), tone: 'positive' };
     }
-    if (!next) {
-        return { headline, detail: OVERVIEW.nothingPlanned, tone: 'inkSoft' };
-    }
-    const nextStart = dayTimeText(next.at, today, uses24Hours);
     if (cards.some(card => card.runningBreak)) {
-        return { headline: OVERVIEW.onBreak, detail: OVERVIEW.shieldsReturn(nextStart), tone: 'accent', icon: Coffee };
+        const detail = next
+            ? OVERVIEW.shieldsReturn(dayTimeText(next.at, today, uses24Hours))
+            : OVERVIEW.nothingPlanned;
+        return { headline: OVERVIEW.onBreak, detail, tone: 'accent', icon: Coffee };
     }
-    return { headline, detail: OVERVIEW.next(nextStart, next.name), tone: 'inkSoft' };
+    const detail = next ? OVERVIEW.next(dayTimeText(next.at, today, uses24Hours), next.name) : OVERVIEW.nothingPlanned;
+    return { headline, detail, tone: 'inkSoft' };
 };
 
 /** What iOS is shielding at this moment, as it reports it. */

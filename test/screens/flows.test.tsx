@@ -101,3 +101,16 @@ it('shows a notice when a new card is added below the visible ones', async () =>
     }
     expect(screen.getByText('Saved at the end of your list.')).toBeOnTheScreen();
 });
+
+it('shows "On a break" when no shield will follow the break', async () => {
+    await renderApp({
+        schedules: [{ id: 'focus', enabled: false }],
+        async prepare(phone, app) {
+            await app.startNow('focus', 15);
+            await phone.stayAwakeUntil(phone.state.clock.now + 12 * 60_000);
+            await phone.tapPrimary({ app: THREE_APPS[0] });
+        },
+    });
+    expect(screen.getByText('On a break')).toBeOnTheScreen();
+    expect(screen.getByText('No schedule is due to start.')).toBeOnTheScreen();
+});
