@@ -19,7 +19,7 @@ import Note from './Note';
 import RepairButton from './RepairButton';
 
 const notesFor = (card: ScheduleView, moment: Moment, uses24Hours: boolean): React.ComponentProps<typeof Note>[] => {
-    const { refusal, runningBreak, startedUntil, nextWindowAt } = card;
+    const { refusal, runningBreak, startedUntil, resumesAt } = card;
     const mismatches = card.state === 'mismatch' ? card.mismatches : [];
     const notApplied = card.notApplied.map(feature => CARD.proFeatures[feature]).join(', ');
     return [
@@ -31,8 +31,7 @@ const notesFor = (card: ScheduleView, moment: Moment, uses24Hours: boolean): Rea
             text: CARD.onBreak(timeText(toLocal(moment, runningBreak.until), uses24Hours)),
         },
         startedUntil !== null && { icon: Play, text: CARD.startedUntil(timeText(startedUntil, uses24Hours)) },
-        card.paused &&
-            nextWindowAt !== null && { icon: Pause, text: CARD.paused(dateTimeText(nextWindowAt, uses24Hours)) },
+        resumesAt !== null && { icon: Pause, text: CARD.paused(dateTimeText(resumesAt, uses24Hours)) },
         notApplied !== '' && { icon: Info, text: CARD.notApplied(notApplied) },
     ].filter(note => note !== false);
 };

@@ -47,6 +47,7 @@ export const viewSchedules = (enforced: Enforced[], facts: Facts): ScheduleView[
         const returnsAfterBreak = runningBreak && blockAt(one, { ...moment, now: runningBreak.until });
         const upcoming = weekly && upcomingWindow(schedule, local);
         const startedNow = block && ifRunning(schedule.startedNow, moment.now);
+        const paused = schedule.enabled && isPaused(schedule, local);
         return {
             schedule,
             state: states.find(([, applies]) => applies)?.[0] ?? 'next',
@@ -57,8 +58,8 @@ export const viewSchedules = (enforced: Enforced[], facts: Facts): ScheduleView[
             lockedUntil: lockedUntil(one, moment),
             runningBreak,
             startedUntil: startedNow && toLocal(moment, startedNow.until),
-            paused: schedule.enabled && isPaused(schedule, local),
-            nextWindowAt: (weekly && nextWindow(schedule, local)?.start) ?? null,
+            paused,
+            resumesAt: paused && weekly ? (nextWindow(schedule, local)?.start ?? null) : null,
             skippableDate:
                 upcoming && (datesBack[(startOfDay(local) - startOfDay(upcoming.start)) / DAY_MINUTES] ?? null),
             strict: terms.strict,

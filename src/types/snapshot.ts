@@ -39,8 +39,8 @@ export interface ScheduleView {
     startedUntil: LocalMinute | null;
     /** A pause is still skipping windows. */
     paused: boolean;
-    /** The start of the next window that no pause skips. Unlike `nextAt`, it ignores breaks. */
-    nextWindowAt: LocalMinute | null;
+    /** The start of the first window after the pause, or null when not paused. Unlike `nextAt`, it ignores breaks. */
+    resumesAt: LocalMinute | null;
     /** The date to pause through to skip the running window, or the one still to come today. */
     skippableDate: LocalDate | null;
     /** After the tier's limits. */

@@ -51,7 +51,7 @@ test('a break during a Start now does not change when a pause resumes', async ()
     await app.startNow('Work', 60);
     await phone.tapPrimary({ app: 'a' });
     await app.refresh();
-    expect(card('Work')).toMatchObject({ nextAt: localAt('Mon 10:05'), nextWindowAt: localAt('Wed 09:00') });
+    expect(card('Work')).toMatchObject({ nextAt: localAt('Mon 10:05'), resumesAt: localAt('Wed 09:00') });
 });
 
 test('a strict Start now locks until its own end, not that of a window yet to start', async () => {
