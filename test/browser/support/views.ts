@@ -52,7 +52,7 @@ export const VIEWS: Record<string, View> = {
         seed: { ...FREE, prepare: phone => phone.tapPrimary({ app: THREE_APPS[0] }) },
         expectedText: '5:00 left',
     },
-    'home-paused': { seed: FREE, taps: [CARD_MENU, 'Pause', 'Skip today'], expectedText: 'Resumes' },
+    'home-paused': { seed: FREE, taps: [CARD_MENU, 'Pause', 'Skip today'], expectedText: 'Paused. Resumes' },
     'home-started': {
         seed: { ...FREE, time: '2030-01-07T19:00' },
         taps: [CARD_MENU, 'Start now', 'Start'],
