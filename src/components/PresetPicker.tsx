@@ -9,7 +9,7 @@ import { EDITOR, PRESET_NAMES } from '../constants/strings';
 import { useBlocker } from '../context/BlockerContext';
 import { useLook } from '../context/LookContext';
 import { RADIUS, SPACE } from '../theme/tokens';
-import type { Preset, WeeklyWindow } from '../types/schedule';
+import type { Preset, PresetFields } from '../types/schedule';
 import Caption from './Caption';
 import Glyph from './Glyph';
 import Tappable from './Tappable';
@@ -23,7 +23,7 @@ const PRESETS: [Preset, LucideIcon][] = [
 ];
 
 interface PresetPickerProps {
-    onPick(fields: WeeklyWindow & { name: string }): void;
+    onPick(fields: PresetFields): void;
 }
 
 const PresetPicker: React.FC<PresetPickerProps> = ({ onPick }) => {

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useBlocker } from '../context/BlockerContext';
 import { draftSchema } from '../rules/draft';
 import type { Navigator } from '../types/navigation';
-import type { ScheduleDraft, WeeklyWindow } from '../types/schedule';
+import type { PresetFields, ScheduleDraft } from '../types/schedule';
 import { hasItems } from '../utils/selection';
 import { usePermitted } from './usePermitted';
 
@@ -18,7 +18,7 @@ export interface DraftForm {
     errorIn(...fields: Field[]): string | undefined;
     update(changes: Partial<ScheduleDraft>): void;
     /** As `update`, but keeps a name that the user typed. */
-    applyPreset(fields: WeeklyWindow & { name: string }): void;
+    applyPreset(fields: PresetFields): void;
     /** As `update`, but changes that need Pro open the Paywall, and are applied only if it is bought. */
     propose(changes: Partial<ScheduleDraft>): void;
 }
@@ -57,7 +57,7 @@ export const useDraft = (initial: ScheduleDraft): DraftForm => {
 
     const suggestedName = useRef(initial.name);
     const applyPreset = useCallback(
-        ({ name, ...window }: WeeklyWindow & { name: string }) => {
+        ({ name, ...window }: PresetFields) => {
             const currentName = getValues('name').trim();
             const hasTypedName = currentName !== '' && currentName !== suggestedName.current;
             suggestedName.current = name;

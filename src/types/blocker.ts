@@ -1,6 +1,6 @@
 import type { Leftover, Outcome, PickOutcome } from './outcome';
 import type { Authorization, PurchaseResult, RestoreResult, Unsubscribe } from './ports';
-import type { Preset, ProFeature, ScheduleDraft, WeeklyWindow } from './schedule';
+import type { Preset, PresetFields, ProFeature, ScheduleDraft } from './schedule';
 import type { Appearance, Snapshot } from './snapshot';
 import type { LocalDate } from './time';
 
@@ -9,7 +9,7 @@ export interface ScheduleActions {
     newDraft(): ScheduleDraft;
     /** An unsaved copy under a new id and name. */
     duplicateDraft(source: ScheduleDraft): ScheduleDraft;
-    presetFields(preset: Preset): WeeklyWindow & { name: string };
+    presetFields(preset: Preset): PresetFields;
     /** The Pro feature that saving this draft would need and the user lacks. */
     proNeededFor(draft: ScheduleDraft): ProFeature | null;
     pickItems(draft: ScheduleDraft): Promise<PickOutcome>;

@@ -59,6 +59,10 @@ export interface Terms extends Selection, BreakRule {
 
 export type Preset = 'work' | 'study' | 'evening' | 'sleep';
 
+export interface PresetFields extends WeeklyWindow {
+    name: string;
+}
+
 export type ProFeature = 'schedules' | 'apps' | 'categories' | 'sites' | 'strict' | 'breakRule';
 
 /** The user's schedules, oldest first, and the tier that they run under. */

@@ -1,20 +1,14 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
+import { getCenter } from './support/layout';
 import { RUNNING } from './support/seed';
 import { findWcagViolations } from './support/wcag';
 
 const getWheel = (page: Page, name: string) => page.getByRole('dialog').getByRole('spinbutton', { name });
 
-const getCenter = async (target: Locator) => {
-    await target.hover();
-    return target.evaluate(element => {
-        const { x, y, width, height } = element.getBoundingClientRect();
-        return { x: x + width / 2, y: y + height / 2 };
-    });
-};
-
 /** The last move is 1 pixel, so the release velocity starts no momentum scroll. */
 const swipeUp = async (target: Locator, pixels: number) => {
+    await target.hover();
     const { x, y } = await getCenter(target);
     const cdpSession = await target.page().context().newCDPSession(target.page());
     await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });

@@ -33,3 +33,9 @@ export const findOverflowingText = (app: Locator): Promise<string[]> =>
                 })
                 .map(text => text.innerText),
         );
+
+export const getCenter = (target: Locator) =>
+    target.evaluate(element => {
+        const { x, y, width, height } = element.getBoundingClientRect();
+        return { x: x + width / 2, y: y + height / 2 };
+    });
