@@ -2,7 +2,7 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLook } from '../context/LookContext';
 import { useNow } from '../hooks/useNow';
-import { DAY_MINUTES, MINUTE_MS, minuteOfDay, toLocal } from '../utils/localTime';
+import { MINUTE_MS, minuteOfDay, toDayPercentage, toLocal } from '../utils/localTime';
 
 /** About one point of the row. */
 const STEP_MS = 5 * MINUTE_MS;
@@ -10,7 +10,7 @@ const STEP_MS = 5 * MINUTE_MS;
 const NowLine: React.FC = () => {
     const { palette } = useLook();
     const minute = minuteOfDay(toLocal(useNow(STEP_MS)));
-    return <View style={[styles.line, { backgroundColor: palette.ink, left: `${(100 * minute) / DAY_MINUTES}%` }]} />;
+    return <View style={[styles.line, { backgroundColor: palette.ink, left: toDayPercentage(minute) }]} />;
 };
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Row from './Row';
 import Words from './Words';
@@ -25,4 +25,4 @@ const styles = StyleSheet.create({
     heading: { flexWrap: 'wrap' },
 });
 
-export default Passage;
+export default memo(Passage);

@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import React, { memo, useDeferredValue } from 'react';
+import React, { memo } from 'react';
 import { COMMON, EDITOR, NOTICES, PERMISSION } from '../constants/strings';
 import { useBlocker, useSnapshot } from '../context/BlockerContext';
 import { useNotify } from '../context/NoticeContext';
@@ -36,8 +36,6 @@ const ScheduleForm: React.FC<ScheduleFormProps> = ({ initialDraft, isNew }) => {
     const closeEditor = useLeaveGuard(form.changed);
     const { draft } = form;
     const firstError = form.errorIn();
-    // The chart renders at low priority, so that it does not delay typing.
-    const chartWindows = useDeferredValue([draft]);
 
     const handleSave = async () => {
         if (await attempt(confirmed => blocker.save(draft, confirmed), draft.name)) {
@@ -71,7 +69,7 @@ const ScheduleForm: React.FC<ScheduleFormProps> = ({ initialDraft, isNew }) => {
             )}
             {isNew && <PresetPicker onPick={form.applyPreset} />}
             <DraftFields form={form} />
-            <WeekChart windows={chartWindows} />
+            <WeekChart windows={[draft]} />
             {!isNew && <DeleteButton schedule={initialDraft} onDeleted={closeEditor} />}
         </ScreenBody>
     );

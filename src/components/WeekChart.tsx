@@ -1,23 +1,20 @@
-import React, { memo } from 'react';
+import React, { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CALENDAR, WEEK } from '../constants/strings';
 import { useSnapshot } from '../context/BlockerContext';
-import { useLook } from '../context/LookContext';
 import { type Bar, weekRows, type WeekWindow } from '../rules/week';
 import { FIXED_SHAPE_FONT_SCALE, SPACE } from '../theme/tokens';
 import { DAY_MINUTES, startOfDate, weekdayOf } from '../utils/localTime';
 import { hourText, timeText } from '../utils/timeText';
 import Card from './Card';
-import NowLine from './NowLine';
 import Row from './Row';
 import WeekBar from './WeekBar';
+import WeekTrack from './WeekTrack';
 import Words from './Words';
 
 const AXIS_HOURS = [6, 12, 18];
 const LABEL = { size: 'small', tone: 'inkSoft', maxFontSizeMultiplier: FIXED_SHAPE_FONT_SCALE } as const;
 const TODAY_LABEL = { ...LABEL, tone: 'ink', weight: 'heavy' } as const;
-
-const share = (minutes: number) => `${(100 * minutes) / DAY_MINUTES}%` as const;
 
 const spokenDay = (weekday: number, bars: Bar[], uses24Hours: boolean): string => {
     const stretches = bars.map(({ kind, start, end }) => {
@@ -31,8 +28,7 @@ interface WeekChartProps {
     windows: WeekWindow[];
 }
 
-const WeekChart: React.FC<WeekChartProps> = ({ windows }) => {
-    const { palette } = useLook();
+const WeekChartContent = memo<WeekChartProps>(({ windows }) => {
     const today = useSnapshot(snapshot => snapshot.today);
     const uses24Hours = useSnapshot(snapshot => snapshot.uses24Hours);
     const rows = weekRows(windows, today);
@@ -68,16 +64,7 @@ const WeekChart: React.FC<WeekChartProps> = ({ windows }) => {
                 <View style={styles.grow}>
                     <View style={[styles.grow, styles.tracks]}>
                         {rows.map(({ weekday, bars }) => (
-                            <View key={weekday} style={[styles.track, { backgroundColor: palette.canvas }]}>
-                                {bars.map(({ kind, start, end }) => (
-                                    <WeekBar
-                                        key={`${kind}${start}`}
-                                        kind={kind}
-                                        style={[styles.placed, { left: share(start), width: share(end - start) }]}
-                                    />
-                                ))}
-                                {weekday === todayWeekday && <NowLine />}
-                            </View>
+                            <WeekTrack key={weekday} bars={bars} isToday={weekday === todayWeekday} />
                         ))}
                     </View>
                     <View style={styles.axis}>
@@ -91,7 +78,10 @@ const WeekChart: React.FC<WeekChartProps> = ({ windows }) => {
             </View>
         </Card>
     );
-};
+});
+
+/** Updates at low priority, so that it never delays the response to a tap or a keystroke. */
+const WeekChart: React.FC<WeekChartProps> = ({ windows }) => <WeekChartContent windows={useDeferredValue(windows)} />;
 
 const styles = StyleSheet.create({
     chart: { paddingBottom: SPACE.tight },
@@ -99,10 +89,8 @@ const styles = StyleSheet.create({
     swatch: { width: SPACE.base },
     grid: { flexDirection: 'row', gap: SPACE.tight },
     tracks: { justifyContent: 'space-around' },
-    track: { height: 10, borderRadius: 3 },
-    placed: { position: 'absolute' },
     axis: { flexDirection: 'row', justifyContent: 'center' },
     hour: { minWidth: '25%' },
 });
 
-export default memo(WeekChart);
+export default WeekChart;

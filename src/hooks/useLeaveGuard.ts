@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { QUESTIONS } from '../constants/strings';
 import { useConfirm } from './useConfirm';
 
@@ -15,10 +15,10 @@ export const useLeaveGuard = (unsaved: boolean) => {
         }
     });
 
-    return (): void => {
+    return useCallback((): void => {
         finished.current = true;
         if (navigation.isFocused()) {
             navigation.goBack();
         }
-    };
+    }, [navigation]);
 };

@@ -15,3 +15,5 @@ export const keepUnchanged = <T>(previous: unknown, next: T): T => {
     }
     return (Array.isArray(next) ? parts : Object.fromEntries(keys.map((key, index) => [key, parts[index]]))) as T;
 };
+
+export const isDeepEqual = <T>(first: T, second: T): boolean => keepUnchanged(first, second) === first;

@@ -53,3 +53,5 @@ export const whenClockReaches = (moment: Moment, target: LocalMinute): Instant =
     }
     return instant;
 };
+
+export const toDayPercentage = (minutes: number) => `${(100 * minutes) / DAY_MINUTES}%` as const;
