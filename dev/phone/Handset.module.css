@@ -41,6 +41,11 @@
     contain: strict;
 }
 
+/* React Native's flex items do not shrink by default. */
+.app svg {
+    flex-shrink: 0;
+}
+
 .window {
     animation: arrive var(--pace) var(--glide);
 }

@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import React, { memo } from 'react';
-import { View } from 'react-native';
 import { useLook } from '../context/LookContext';
 import { ICON_SIZE } from '../theme/tokens';
 import type { Tone } from '../theme/types';
@@ -13,11 +12,7 @@ interface GlyphProps {
 
 const Glyph: React.FC<GlyphProps> = ({ icon: Drawing, tone = 'ink', size = 'regular' }) => {
     const { palette } = useLook();
-    return (
-        <View aria-hidden>
-            <Drawing color={palette[tone]} size={ICON_SIZE[size]} />
-        </View>
-    );
+    return <Drawing aria-hidden color={palette[tone]} size={ICON_SIZE[size]} />;
 };
 
 export default memo(Glyph);

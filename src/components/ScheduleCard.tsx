@@ -7,7 +7,6 @@ import { useOpenDraft } from '../hooks/useOpenDraft';
 import { draftOf } from '../rules/draft';
 import { SPACE } from '../theme/tokens';
 import type { ScheduleView } from '../types/snapshot';
-import Appear from './Appear';
 import Card from './Card';
 import CardMenu from './CardMenu';
 import CardNotes from './CardNotes';
@@ -34,35 +33,38 @@ const ScheduleCard: React.FC<ScheduleCardProps> = ({ card }) => {
     );
 
     return (
-        <Appear style={styles.container}>
-            <Card flush role="group" aria-label={name} edge={card.state === 'mismatch' ? 'danger' : 'hairline'}>
-                <View style={styles.top}>
-                    <CardSummary schedule={schedule} strict={card.strict} onPress={handleEdit} />
-                    <View style={styles.switch}>
-                        <ScheduleSwitch
-                            id={id}
-                            name={name}
-                            enabled={enabled}
-                            locked={enabled && card.lockedUntil !== null}
-                        />
-                    </View>
+        <Card
+            flush
+            role="group"
+            aria-label={name}
+            edge={card.state === 'mismatch' ? 'danger' : 'hairline'}
+            style={styles.card}>
+            <View style={styles.top}>
+                <CardSummary schedule={schedule} strict={card.strict} onPress={handleEdit} />
+                <View style={styles.switch}>
+                    <ScheduleSwitch
+                        id={id}
+                        name={name}
+                        enabled={enabled}
+                        locked={enabled && card.lockedUntil !== null}
+                    />
                 </View>
-                <Divider />
-                <View style={styles.bottom}>
-                    {/* Extends the tap area of CardSummary, so it takes no VoiceOver or keyboard focus. */}
-                    <Pressable accessible={false} tabIndex={-1} onPress={handleEdit} style={styles.status}>
-                        <CardStatus card={card} />
-                    </Pressable>
-                    <IconButton icon={Ellipsis} label={CARD.menu(name)} tone="inkSoft" onPress={handleMenu} />
-                </View>
-                <CardNotes card={card} />
-            </Card>
-        </Appear>
+            </View>
+            <Divider />
+            <View style={styles.bottom}>
+                {/* Extends the tap area of CardSummary, so it takes no VoiceOver or keyboard focus. */}
+                <Pressable accessible={false} tabIndex={-1} onPress={handleEdit} style={styles.status}>
+                    <CardStatus card={card} />
+                </Pressable>
+                <IconButton icon={Ellipsis} label={CARD.menu(name)} tone="inkSoft" onPress={handleMenu} />
+            </View>
+            <CardNotes card={card} />
+        </Card>
     );
 };
 
 const styles = StyleSheet.create({
-    container: { marginTop: SPACE.base },
+    card: { marginTop: SPACE.base },
     top: { flexDirection: 'row' },
     switch: { paddingTop: SPACE.tight, paddingRight: SPACE.base },
     bottom: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.hair * 2 },
