@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useState } from 'react';
 import { COMMON } from '../constants/strings';
 import Button from './Button';
 import ButtonRow from './ButtonRow';
@@ -8,17 +8,35 @@ interface ConfirmationProps {
     text: string;
     verb: string;
     destructive?: boolean;
-    onAnswer(agreed: boolean): void;
+    /** While a promise that this returns is pending, the confirm button is busy and Cancel is disabled. */
+    onConfirm(): unknown;
+    onCancel(): void;
 }
 
-const Confirmation: React.FC<ConfirmationProps> = ({ text, verb, destructive = true, onAnswer }) => (
-    <>
-        <Words tone="inkSoft">{text}</Words>
-        <ButtonRow>
-            <Button title={COMMON.cancel} onPress={() => onAnswer(false)} />
-            <Button title={verb} variant={destructive ? 'danger' : 'accent'} onPress={() => onAnswer(true)} />
-        </ButtonRow>
-    </>
-);
+const Confirmation: React.FC<ConfirmationProps> = ({ text, verb, destructive = true, onConfirm, onCancel }) => {
+    const [isPending, setIsPending] = useState(false);
+
+    const handleConfirm = async () => {
+        setIsPending(true);
+        await onConfirm();
+        setIsPending(false);
+    };
+
+    const handleCancel = () => {
+        if (!isPending) {
+            onCancel();
+        }
+    };
+
+    return (
+        <>
+            <Words tone="inkSoft">{text}</Words>
+            <ButtonRow>
+                <Button title={COMMON.cancel} dimmed={isPending} onPress={handleCancel} />
+                <Button title={verb} variant={destructive ? 'danger' : 'accent'} onPress={handleConfirm} />
+            </ButtonRow>
+        </>
+    );
+};
 
 export default Confirmation;

@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
-import React from 'react';
+import React, { memo } from 'react';
 import { EDITOR, QUESTIONS } from '../constants/strings';
 import { useBlocker } from '../context/BlockerContext';
 import { useAttempt } from '../hooks/useAttempt';
-import { useConfirm } from '../hooks/useConfirm';
+import { useOpenConfirmation } from '../hooks/useConfirm';
 import { useStrictLock } from '../hooks/useStrictLock';
 import type { ScheduleDraft } from '../types/schedule';
 import Button from './Button';
@@ -16,16 +16,18 @@ interface DeleteButtonProps {
 const DeleteButton: React.FC<DeleteButtonProps> = ({ schedule: { id, name }, onDeleted }) => {
     const blocker = useBlocker();
     const attempt = useAttempt();
-    const confirm = useConfirm();
+    const openConfirmation = useOpenConfirmation();
     const { locked, unlessLocked } = useStrictLock(id);
 
-    const handleDelete = unlessLocked(async () => {
-        if ((await confirm({ ...QUESTIONS.delete, subject: name })) && (await attempt(() => blocker.remove(id)))) {
+    const deleteSchedule = async () => {
+        if (await attempt(() => blocker.remove(id))) {
             onDeleted();
         }
-    });
+    };
+
+    const handleDelete = unlessLocked(() => openConfirmation({ ...QUESTIONS.delete, subject: name }, deleteSchedule));
 
     return <Button title={EDITOR.deleteSchedule} variant="wary" icon={Trash} dimmed={locked} onPress={handleDelete} />;
 };
 
-export default DeleteButton;
+export default memo(DeleteButton);

@@ -1,8 +1,9 @@
 import React from 'react';
 import { NOTICES, QUESTIONS, SETTINGS } from '../constants/strings';
 import { useBlocker } from '../context/BlockerContext';
+import { useDialog } from '../context/DialogContext';
 import { useNotify } from '../context/NoticeContext';
-import { useConfirm } from '../hooks/useConfirm';
+import { useOpenConfirmation } from '../hooks/useConfirm';
 import Button from './Button';
 
 interface RemoveAllButtonProps {
@@ -11,21 +12,22 @@ interface RemoveAllButtonProps {
 
 const RemoveAllButton: React.FC<RemoveAllButtonProps> = ({ onRemoved }) => {
     const blocker = useBlocker();
-    const confirm = useConfirm();
+    const dialog = useDialog();
+    const openConfirmation = useOpenConfirmation();
     const notify = useNotify();
 
-    const handlePress = async () => {
-        if (!(await confirm(QUESTIONS.removeAll))) {
-            return;
-        }
-        const remains = (await blocker.removeAll()).map(leftover => NOTICES.leftovers[leftover]);
-        if (remains.length > 0) {
-            notify({ text: [...remains, NOTICES.removeAgain].join(' '), kind: 'warning' });
+    const removeAll = async () => {
+        const leftovers = await dialog.closeAfter(blocker.removeAll());
+        if (leftovers.length > 0) {
+            const warnings = leftovers.map(leftover => NOTICES.leftovers[leftover]);
+            notify({ text: [...warnings, NOTICES.removeAgain].join(' '), kind: 'warning' });
         } else {
             notify({ text: NOTICES.removedAll, kind: 'done' });
             onRemoved?.();
         }
     };
+
+    const handlePress = () => openConfirmation(QUESTIONS.removeAll, removeAll);
 
     return <Button title={SETTINGS.removeAll} variant="danger" onPress={handlePress} />;
 };

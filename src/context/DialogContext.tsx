@@ -14,7 +14,8 @@ interface DialogControls {
     /** Replaces any open dialog, since iOS cannot present a modal while another is being dismissed. */
     open(dialog: OpenDialog): void;
     close(): void;
-    getCurrent(): OpenDialog | null;
+    /** Awaits `task`, then closes the dialog that is open now, unless another has replaced it. */
+    closeAfter<Result>(task: Promise<Result>): Promise<Result>;
 }
 
 const [ControlsContext, useDialog] = createGuardedContext<DialogControls>('DialogProvider');
@@ -23,13 +24,24 @@ const [OpenContext, useOpenDialog] = createGuardedContext<OpenDialog | null>('Di
 const DialogProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
     const [dialog, setDialog] = useState<OpenDialog | null>(null);
     const currentDialog = useRef(dialog);
-    const controls = useMemo(() => {
+    const controls = useMemo((): DialogControls => {
         const replaceDialog = (nextDialog: OpenDialog | null) => {
             currentDialog.current?.onClose?.();
             currentDialog.current = nextDialog;
             setDialog(nextDialog);
         };
-        return { open: replaceDialog, close: () => replaceDialog(null), getCurrent: () => currentDialog.current };
+        return {
+            open: replaceDialog,
+            close: () => replaceDialog(null),
+            async closeAfter(task) {
+                const sourceDialog = currentDialog.current;
+                const result = await task;
+                if (currentDialog.current === sourceDialog) {
+                    replaceDialog(null);
+                }
+                return result;
+            },
+        };
     }, []);
     return (
         <ControlsContext value={controls}>

@@ -11,6 +11,8 @@ import { useConfirm } from './useConfirm';
 
 const LOCK_END_TOLERANCE_MINUTES = 1;
 
+type Change = (confirmed: boolean) => Outcome | Promise<Outcome>;
+
 /** Runs `change` and handles its outcome with a confirmation, the Paywall or a notice. Resolves to true if applied. */
 export const useAttempt = () => {
     const navigation = useNavigation<Navigator>();
@@ -19,14 +21,14 @@ export const useAttempt = () => {
     const confirm = useConfirm();
     const notify = useNotify();
 
-    return async (change: (confirmed: boolean) => Outcome | Promise<Outcome>, subject?: string): Promise<boolean> => {
-        const sourceDialog = dialog.getCurrent();
+    /** Resolves to null if the user declines. */
+    const applyWithConfirmation = async (change: Change, subject?: string) => {
         let outcome = await change(false);
         while (outcome.kind === 'confirm') {
             const shownLockEnd = outcome.until;
             const question = QUESTIONS.lock(timeText(shownLockEnd, uses24Hours));
             if (!(await confirm({ ...question, subject, destructive: false }))) {
-                return false;
+                return null;
             }
             // The lock's end can move while the dialog is open, and a later end needs a new confirmation.
             outcome = await change(false);
@@ -34,9 +36,13 @@ export const useAttempt = () => {
                 outcome = await change(true);
             }
         }
-        // The user may have opened another dialog while `change` was pending.
-        if (sourceDialog && dialog.getCurrent() === sourceDialog) {
-            dialog.close();
+        return outcome;
+    };
+
+    return async (change: Change, subject?: string): Promise<boolean> => {
+        const outcome = await dialog.closeAfter(applyWithConfirmation(change, subject));
+        if (outcome === null) {
+            return false;
         }
         if (outcome.kind === 'paywall') {
             navigation.navigate('Paywall', { feature: outcome.feature });

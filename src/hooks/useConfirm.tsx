@@ -10,19 +10,28 @@ interface Question {
     destructive?: boolean;
 }
 
+/** Returns a function that asks a question. `onConfirm` must close the dialog, which shows its progress until then. */
+export const useOpenConfirmation = () => {
+    const dialog = useDialog();
+    return ({ title, subject, ...question }: Question, onConfirm: () => unknown, onClose?: () => void): void =>
+        dialog.open({
+            title,
+            subject,
+            content: <Confirmation {...question} onConfirm={onConfirm} onCancel={dialog.close} />,
+            onClose,
+        });
+};
+
+/** Returns a function that asks a question, and resolves to true if the user confirms. */
 export const useConfirm = () => {
     const dialog = useDialog();
-    return ({ title, subject, ...question }: Question) =>
+    const openConfirmation = useOpenConfirmation();
+    return (question: Question) =>
         new Promise<boolean>(resolve => {
-            const handleAnswer = (agreed: boolean) => {
-                resolve(agreed);
+            const handleConfirm = () => {
+                resolve(true);
                 dialog.close();
             };
-            dialog.open({
-                title,
-                subject,
-                content: <Confirmation {...question} onAnswer={handleAnswer} />,
-                onClose: () => resolve(false),
-            });
+            openConfirmation(question, handleConfirm, () => resolve(false));
         });
 };

@@ -30,6 +30,54 @@ it('returns to the empty state after Remove all', async () => {
     expect(screen.getByText('No schedules yet')).toBeOnTheScreen();
 });
 
+describe('while a slow Remove all is pending', () => {
+    const startSlowRemoval = async () => {
+        const app = await renderApp(RUNNING);
+        const { screenTime } = app.phone.ports;
+        const { clearAll } = screenTime;
+        jest.spyOn(screenTime, 'clearAll').mockImplementation(() =>
+            new Promise(resolve => setTimeout(resolve, 2000)).then(clearAll),
+        );
+        for (const name of ['Settings', 'Remove all shields and schedules', 'Remove all']) {
+            await pressControl(name);
+        }
+        return app;
+    };
+
+    it('shows its confirm button as busy', async () => {
+        await startSlowRemoval();
+        expect(screen.getByRole('button', { name: 'Remove all' })).toBeBusy();
+    });
+
+    it('disables Cancel, which could no longer stop it', async () => {
+        await startSlowRemoval();
+        expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+    });
+
+    it('closes the dialog on completion', async () => {
+        const { advanceTime } = await startSlowRemoval();
+        await advanceTime(3);
+        expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+    });
+
+    it('completes after the dialog is dismissed', async () => {
+        const { advanceTime } = await startSlowRemoval();
+        await pressControl('Close');
+        await advanceTime(3);
+        expect(screen.getByText('No schedules yet')).toBeOnTheScreen();
+    });
+});
+
+it.each([
+    ['Settings', 'Remove all shields and schedules'],
+    [/^Edit Focus/, 'Delete schedule'],
+])('shows no progress indicator before the confirmation under %s is answered', async (screenButton, actionButton) => {
+    await renderApp(RUNNING);
+    await pressControl(screenButton);
+    await pressControl(actionButton);
+    expect(screen.getByRole('button', { name: actionButton })).not.toBeBusy();
+});
+
 it('closes the dialog after Start now', async () => {
     await renderApp({ ...RUNNING, time: '2030-01-07T20:00' });
     for (const name of ['Actions for Focus', 'Start now', 'Start']) {
