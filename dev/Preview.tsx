@@ -1,14 +1,20 @@
 import React, { useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import DrawerHandle from './panel/DrawerHandle';
 import Guide from './panel/Guide';
 import Panel from './panel/Panel';
 import Handset from './phone/Handset';
+
+const MIN_WIDTH_FOR_DOCKED_PANEL = 800;
+const MIN_WIDTH_FOR_GUIDE = 1180;
 
 interface PreviewProps {
     onReset(): void;
 }
 
 const Preview: React.FC<PreviewProps> = ({ onReset }) => {
+    const { width } = useWindowDimensions();
+    const isDocked = width >= MIN_WIDTH_FOR_DOCKED_PANEL;
     const [drawerOpen, setDrawerOpen] = useState(false);
     const drawerHandle = useRef<HTMLButtonElement>(null);
 
@@ -19,11 +25,11 @@ const Preview: React.FC<PreviewProps> = ({ onReset }) => {
 
     return (
         <>
-            <Guide />
+            {width >= MIN_WIDTH_FOR_GUIDE && <Guide />}
             <Handset>
-                <DrawerHandle ref={drawerHandle} open={drawerOpen} onOpen={() => setDrawerOpen(true)} />
+                {!isDocked && <DrawerHandle ref={drawerHandle} open={drawerOpen} onOpen={() => setDrawerOpen(true)} />}
             </Handset>
-            <Panel open={drawerOpen} onClose={handleClose} onReset={onReset} />
+            {(isDocked || drawerOpen) && <Panel isDrawer={!isDocked} onClose={handleClose} onReset={onReset} />}
         </>
     );
 };

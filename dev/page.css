@@ -24,6 +24,7 @@
     --page-go: #58d68d;
     --page-warn: #ff9d93;
     --tint: #82bfff;
+    color-scheme: dark;
 }
 
 @media (max-width: 500px), (max-height: 500px) {

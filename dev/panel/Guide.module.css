@@ -26,9 +26,3 @@
     color: var(--page-go);
     font-weight: 800;
 }
-
-@media (max-width: 1179px) {
-    .guide {
-        display: none;
-    }
-}

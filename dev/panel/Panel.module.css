@@ -42,61 +42,49 @@
     line-height: 18px;
 }
 
-.handle,
-.close,
-.veil {
-    display: none;
+.drawer {
+    composes: panel;
+    position: fixed;
+    inset: auto 0 0;
+    z-index: 2;
+    width: min(100vw, 420px);
+    max-height: 66dvh;
+    margin: auto;
+    border-radius: 16px 16px 0 0;
+    animation: rise var(--pace) var(--glide);
 }
 
-@media (max-width: 799px) {
-    .panel {
-        position: fixed;
-        inset: auto 0 0;
-        z-index: 2;
-        width: min(100vw, 420px);
-        max-height: 66dvh;
-        margin: auto;
-        border-radius: 16px 16px 0 0;
-        animation: rise var(--pace) var(--glide);
-    }
+.veil {
+    position: fixed;
+    inset: 0;
+    z-index: 2;
+    background: #0004;
+}
 
-    .panel[data-open='false'] {
-        display: none;
-    }
+.handle,
+.close {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    border-radius: 22px;
+}
 
-    .veil {
-        position: fixed;
-        inset: 0;
-        z-index: 2;
-        display: block;
-        background: #0004;
-    }
+.handle {
+    gap: 6px;
+    height: 44px;
+    margin: -8px 0 -4px;
+    padding-top: 4px;
+    font-size: 13px;
+    outline-offset: -4px;
+    pointer-events: auto;
+}
 
-    .handle,
-    .close {
-        display: flex;
-        align-items: center;
-        justify-content: center;
-        border-radius: 22px;
-    }
-
-    .handle {
-        gap: 6px;
-        height: 44px;
-        margin: -8px 0 -4px;
-        padding-top: 4px;
-        font-size: 13px;
-        outline-offset: -4px;
-        pointer-events: auto;
-    }
-
-    .close {
-        position: absolute;
-        inset: 0 2px auto auto;
-        width: 44px;
-        height: 44px;
-        outline-offset: -6px;
-    }
+.close {
+    position: absolute;
+    inset: 0 2px auto auto;
+    width: 44px;
+    height: 44px;
+    outline-offset: -6px;
 }
 
 @keyframes rise {

@@ -7,38 +7,40 @@ import styles from './Panel.module.css';
 import StoreControls from './StoreControls';
 
 interface PanelProps {
-    /** Matters only in a narrow window, where the panel is a drawer. */
-    open: boolean;
+    /** In a narrow window, the panel covers the phone. */
+    isDrawer: boolean;
     onClose(): void;
     onReset(): void;
 }
 
-const Panel: React.FC<PanelProps> = ({ open, onClose, onReset }) => {
+const Panel: React.FC<PanelProps> = ({ isDrawer, onClose, onReset }) => {
     const [report, setReport] = useState('');
     const closeButton = useRef<HTMLButtonElement>(null);
 
-    useEffect(() => {
-        if (open) {
-            closeButton.current?.focus({ preventScroll: true });
-        }
-    }, [open]);
+    useEffect(() => closeButton.current?.focus({ preventScroll: true }), [isDrawer]);
 
     const handleKeyDown = ({ key }: React.KeyboardEvent) => {
-        if (open && key === 'Escape') {
+        if (isDrawer && key === 'Escape') {
             onClose();
         }
     };
 
     return (
         <>
-            {open && <div className={styles.veil} onClick={onClose} />}
-            <aside className={styles.panel} data-open={open} aria-label="Simulator" onKeyDown={handleKeyDown}>
+            {isDrawer && <div className={styles.veil} onClick={onClose} />}
+            <aside className={isDrawer ? styles.drawer : styles.panel} aria-label="Simulator" onKeyDown={handleKeyDown}>
                 <div className={styles.heading}>
                     <h2>Simulator</h2>
                     <p>iOS is simulated here. Nothing real is blocked.</p>
-                    <button ref={closeButton} className={styles.close} aria-label="Hide simulator" onClick={onClose}>
-                        <X size={20} />
-                    </button>
+                    {isDrawer && (
+                        <button
+                            ref={closeButton}
+                            className={styles.close}
+                            aria-label="Hide simulator"
+                            onClick={onClose}>
+                            <X size={20} />
+                        </button>
+                    )}
                 </div>
                 <div className={styles.groups}>
                     <ClockControls onReport={setReport} />
