@@ -13,6 +13,7 @@ for (const [name, view] of Object.entries(VIEWS)) {
             test(`has no WCAG 2.2 AA violations in the ${appearance} theme`, async ({ launch, page }) => {
                 await launch({ ...view.seed, appearance });
                 await openView(page, view);
+                await expect(page.locator('html')).toHaveCSS('color-scheme', appearance);
                 expect(await findWcagViolations(page)).toEqual([]);
             });
         }

@@ -66,7 +66,10 @@ export const VIEWS: Record<string, View> = {
         expectedText: 'refunded',
     },
     'home-strict-notice': { seed: STRICT_LOCKED, taps: [CARD_MENU, 'Pause'], expectedText: 'Strict until 18:00' },
-    'home-unreadable': { seed: { ...FREE, prepare: phone => phone.store.corrupt() }, expectedText: 'can’t be read' },
+    'home-unreadable': {
+        seed: { ...FREE, prepare: phone => phone.store.write(STORE_KEYS.schedules, '{') },
+        expectedText: 'can’t be read',
+    },
     'home-bad-ledger': {
         seed: { ...FREE, prepare: phone => phone.store.write(STORE_KEYS.ledger, '{') },
         expectedText: 'break count',
