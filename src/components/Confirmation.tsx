@@ -22,17 +22,11 @@ const Confirmation: React.FC<ConfirmationProps> = ({ text, verb, destructive = t
         setIsPending(false);
     };
 
-    const handleCancel = () => {
-        if (!isPending) {
-            onCancel();
-        }
-    };
-
     return (
         <>
             <Words tone="inkSoft">{text}</Words>
             <ButtonRow>
-                <Button title={COMMON.cancel} dimmed={isPending} onPress={handleCancel} />
+                <Button title={COMMON.cancel} dimmed={isPending} onPress={onCancel} />
                 <Button title={verb} variant={destructive ? 'danger' : 'accent'} onPress={handleConfirm} />
             </ButtonRow>
         </>

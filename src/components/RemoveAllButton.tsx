@@ -17,7 +17,7 @@ const RemoveAllButton: React.FC<RemoveAllButtonProps> = ({ onRemoved }) => {
     const notify = useNotify();
 
     const removeAll = async () => {
-        const leftovers = await dialog.closeAfter(blocker.removeAll());
+        const leftovers = await dialog.closeAfterTask(blocker.removeAll());
         if (leftovers.length > 0) {
             const warnings = leftovers.map(leftover => NOTICES.leftovers[leftover]);
             notify({ text: [...warnings, NOTICES.removeAgain].join(' '), kind: 'warning' });

@@ -13,9 +13,10 @@ interface OpenDialog {
 interface DialogControls {
     /** Replaces any open dialog, since iOS cannot present a modal while another is being dismissed. */
     open(dialog: OpenDialog): void;
+    /** Does nothing while the open dialog has a pending task, which closing would not cancel. */
     close(): void;
     /** Awaits `task`, then closes the dialog that is open now, unless another has replaced it. */
-    closeAfter<Result>(task: Promise<Result>): Promise<Result>;
+    closeAfterTask<Result>(task: Promise<Result>): Promise<Result>;
 }
 
 const [ControlsContext, useDialog] = createGuardedContext<DialogControls>('DialogProvider');
@@ -24,6 +25,7 @@ const [OpenContext, useOpenDialog] = createGuardedContext<OpenDialog | null>('Di
 const DialogProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
     const [dialog, setDialog] = useState<OpenDialog | null>(null);
     const currentDialog = useRef(dialog);
+    const pendingDialog = useRef(dialog);
     const controls = useMemo((): DialogControls => {
         const replaceDialog = (nextDialog: OpenDialog | null) => {
             currentDialog.current?.onClose?.();
@@ -32,14 +34,19 @@ const DialogProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
         };
         return {
             open: replaceDialog,
-            close: () => replaceDialog(null),
-            async closeAfter(task) {
-                const sourceDialog = currentDialog.current;
-                const result = await task;
-                if (currentDialog.current === sourceDialog) {
+            close() {
+                if (currentDialog.current !== pendingDialog.current) {
                     replaceDialog(null);
                 }
-                return result;
+            },
+            closeAfterTask(task) {
+                const sourceDialog = currentDialog.current;
+                pendingDialog.current = sourceDialog;
+                return task.finally(() => {
+                    if (currentDialog.current === sourceDialog) {
+                        replaceDialog(null);
+                    }
+                });
             },
         };
     }, []);

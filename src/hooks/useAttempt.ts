@@ -13,7 +13,10 @@ const LOCK_END_TOLERANCE_MINUTES = 1;
 
 type Change = (confirmed: boolean) => Outcome | Promise<Outcome>;
 
-/** Runs `change` and handles its outcome with a confirmation, the Paywall or a notice. Resolves to true if applied. */
+/**
+ * Runs `change`, closes the dialog that started it, and handles its outcome with a confirmation, the Paywall or a
+ * notice. Resolves to true if applied.
+ */
 export const useAttempt = () => {
     const navigation = useNavigation<Navigator>();
     const uses24Hours = useSnapshot(snapshot => snapshot.uses24Hours);
@@ -40,7 +43,7 @@ export const useAttempt = () => {
     };
 
     return async (change: Change, subject?: string): Promise<boolean> => {
-        const outcome = await dialog.closeAfter(applyWithConfirmation(change, subject));
+        const outcome = await dialog.closeAfterTask(applyWithConfirmation(change, subject));
         if (outcome === null) {
             return false;
         }

@@ -11,6 +11,9 @@ import { createScheduleActions } from './schedules';
 import { createTurns } from './turns';
 import { createWorkspace } from './workspace';
 
+/** How long `removeAll` waits for StoreKit. A later answer is still applied. */
+const OWNERSHIP_TIMEOUT_MS = 1_000;
+
 export const createBlocker = (ports: ServicePorts): Blocker => {
     const { screenTime, billing, clock, device } = ports;
     const space = createWorkspace(ports);
@@ -54,7 +57,8 @@ export const createBlocker = (ports: ServicePorts): Blocker => {
             const leftovers = await turns.take<Leftover[]>(() => removeAll(space), ['unconfirmed']);
             // An unreadable record of the purchase may have gone with the rest.
             if (before?.troubles.unreadable || before?.pro !== turns.getSnapshot()?.pro) {
-                await purchases.checkOwnership();
+                const timeout = new Promise<void>(resolve => clock.at(clock.now() + OWNERSHIP_TIMEOUT_MS, resolve));
+                await Promise.race([purchases.checkOwnership(), timeout]);
             }
             return leftovers;
         },

@@ -60,18 +60,41 @@ describe('while a slow Remove all is pending', () => {
         expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
     });
 
-    it('completes after the dialog is dismissed', async () => {
-        const { advanceTime } = await startSlowRemoval();
+    it('ignores Close, which would hide the progress', async () => {
+        await startSlowRemoval();
         await pressControl('Close');
-        await advanceTime(3);
-        expect(screen.getByText('No schedules yet')).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Remove all' })).toBeBusy();
+    });
+});
+
+describe('after Remove all erases an unreadable purchase record, with a slow App Store', () => {
+    const removeUnreadableData = async () => {
+        const app = await renderApp({ ...RUNNING, pro: true, prepare: ({ store }) => store.corrupt() });
+        const slowOwnership = new Promise(resolve => setTimeout(resolve, 20_000, 'owned'));
+        jest.spyOn(app.phone.ports.billing, 'readOwnership').mockReturnValue(slowOwnership);
+        await pressControl('Remove all shields and schedules');
+        await pressControl('Remove all');
+        return app;
+    };
+
+    it('closes the dialog before the App Store answers', async () => {
+        const { advanceTime } = await removeUnreadableData();
+        await advanceTime(1);
+        expect(screen.queryByRole('button', { name: 'Remove all' })).toBeNull();
+    });
+
+    it('restores Pro when the App Store answers', async () => {
+        const { advanceTime } = await removeUnreadableData();
+        await advanceTime(20);
+        await pressControl('Settings');
+        expect(screen.getByText('Pro')).toBeOnTheScreen();
     });
 });
 
 it.each([
-    ['Settings', 'Remove all shields and schedules'],
-    [/^Edit Focus/, 'Delete schedule'],
-])('shows no progress indicator before the confirmation under %s is answered', async (screenButton, actionButton) => {
+    ['Remove all shields and schedules', 'Settings'],
+    ['Delete schedule', /^Edit Focus/],
+])('does not show "%s" as busy before it is confirmed', async (actionButton, screenButton) => {
     await renderApp(RUNNING);
     await pressControl(screenButton);
     await pressControl(actionButton);
