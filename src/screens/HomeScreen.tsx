@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
-import React from 'react';
+import React, { useState } from 'react';
 import EmptyState from '../components/EmptyState';
 import IconButton from '../components/IconButton';
 import ScheduleList from '../components/ScheduleList';
@@ -16,6 +16,7 @@ const HomeScreen: React.FC<RouteProps<'Home'>> = ({ navigation }) => {
     const openDraft = useOpenDraft();
     const unreadable = useSnapshot(({ troubles }) => troubles.unreadable);
     const empty = useSnapshot(({ cards }) => cards.length === 0);
+    const [initialIds] = useState(() => new Set(blocker.getSnapshot()?.cards.map(card => card.schedule.id)));
 
     const handleCreate = () => openDraft(blocker.newDraft());
 
@@ -25,7 +26,7 @@ const HomeScreen: React.FC<RouteProps<'Home'>> = ({ navigation }) => {
             <IconButton icon={Settings} label={HOME.settings} onPress={() => navigation.navigate('Settings')} />
         </>
     );
-    const schedules = empty ? <EmptyState onCreate={handleCreate} /> : <ScheduleList />;
+    const schedules = empty ? <EmptyState onCreate={handleCreate} /> : <ScheduleList initialIds={initialIds} />;
 
     return (
         <ScreenFrame title={COMMON.appName} actions={actions}>
