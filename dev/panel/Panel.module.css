@@ -54,7 +54,7 @@
     animation: rise var(--pace) var(--glide);
 }
 
-.veil {
+.backdrop {
     position: fixed;
     inset: 0;
     z-index: 2;

@@ -17,7 +17,11 @@ const Panel: React.FC<PanelProps> = ({ isDrawer, onClose, onReset }) => {
     const [report, setReport] = useState('');
     const closeButton = useRef<HTMLButtonElement>(null);
 
-    useEffect(() => closeButton.current?.focus({ preventScroll: true }), [isDrawer]);
+    useEffect(() => {
+        if (isDrawer) {
+            closeButton.current?.focus({ preventScroll: true });
+        }
+    }, [isDrawer]);
 
     const handleKeyDown = ({ key }: React.KeyboardEvent) => {
         if (isDrawer && key === 'Escape') {
@@ -27,7 +31,7 @@ const Panel: React.FC<PanelProps> = ({ isDrawer, onClose, onReset }) => {
 
     return (
         <>
-            {isDrawer && <div className={styles.veil} onClick={onClose} />}
+            {isDrawer && <div className={styles.backdrop} onClick={onClose} />}
             <aside className={isDrawer ? styles.drawer : styles.panel} aria-label="Simulator" onKeyDown={handleKeyDown}>
                 <div className={styles.heading}>
                     <h2>Simulator</h2>

@@ -81,7 +81,10 @@ const WeekChartContent = memo<WeekChartProps>(({ windows }) => {
 });
 
 /** Updates at low priority, so that it never delays the response to a tap or a keystroke. */
-const WeekChart: React.FC<WeekChartProps> = ({ windows }) => <WeekChartContent windows={useDeferredValue(windows)} />;
+const WeekChart: React.FC<WeekChartProps> = ({ windows }) => {
+    const deferredWindows = useDeferredValue(windows);
+    return <WeekChartContent windows={deferredWindows} />;
+};
 
 const styles = StyleSheet.create({
     chart: { paddingBottom: SPACE.tight },

@@ -13,18 +13,21 @@ interface WeekTrackProps {
 }
 
 /** One day of the week chart. */
-const WeekTrack: React.FC<WeekTrackProps> = ({ bars, isToday }) => (
-    <View style={[styles.track, { backgroundColor: useLook().palette.canvas }]}>
-        {bars.map(({ kind, start, end }) => (
-            <WeekBar
-                key={`${kind}${start}`}
-                kind={kind}
-                style={[styles.bar, { left: toDayPercentage(start), width: toDayPercentage(end - start) }]}
-            />
-        ))}
-        {isToday && <NowLine />}
-    </View>
-);
+const WeekTrack: React.FC<WeekTrackProps> = ({ bars, isToday }) => {
+    const { palette } = useLook();
+    return (
+        <View style={[styles.track, { backgroundColor: palette.canvas }]}>
+            {bars.map(({ kind, start, end }) => (
+                <WeekBar
+                    key={`${kind}${start}`}
+                    kind={kind}
+                    style={[styles.bar, { left: toDayPercentage(start), width: toDayPercentage(end - start) }]}
+                />
+            ))}
+            {isToday && <NowLine />}
+        </View>
+    );
+};
 
 const styles = StyleSheet.create({
     track: { height: 10, borderRadius: 3 },
