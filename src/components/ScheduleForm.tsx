@@ -14,10 +14,10 @@ import Banner from './Banner';
 import Button from './Button';
 import DeleteButton from './DeleteButton';
 import DraftFields from './DraftFields';
+import DraftWeekChart from './DraftWeekChart';
 import PermissionBanner from './PermissionBanner';
 import PresetPicker from './PresetPicker';
 import ScreenBody from './ScreenBody';
-import WeekChart from './WeekChart';
 import Words from './Words';
 
 interface ScheduleFormProps {
@@ -69,7 +69,7 @@ const ScheduleForm: React.FC<ScheduleFormProps> = ({ initialDraft, isNew }) => {
             )}
             {isNew && <PresetPicker onPick={form.applyPreset} />}
             <DraftFields form={form} />
-            <WeekChart windows={[draft]} />
+            <DraftWeekChart draft={draft} />
             {!isNew && <DeleteButton schedule={initialDraft} onDeleted={closeEditor} />}
         </ScreenBody>
     );

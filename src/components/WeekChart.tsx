@@ -1,4 +1,4 @@
-import React, { memo, useDeferredValue } from 'react';
+import React, { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CALENDAR, WEEK } from '../constants/strings';
 import { useSnapshot } from '../context/BlockerContext';
@@ -28,7 +28,7 @@ interface WeekChartProps {
     windows: WeekWindow[];
 }
 
-const WeekChartContent = memo<WeekChartProps>(({ windows }) => {
+const WeekChart: React.FC<WeekChartProps> = ({ windows }) => {
     const today = useSnapshot(snapshot => snapshot.today);
     const uses24Hours = useSnapshot(snapshot => snapshot.uses24Hours);
     const rows = weekRows(windows, today);
@@ -78,12 +78,6 @@ const WeekChartContent = memo<WeekChartProps>(({ windows }) => {
             </View>
         </Card>
     );
-});
-
-/** Updates at low priority, so that it never delays the response to a tap or a keystroke. */
-const WeekChart: React.FC<WeekChartProps> = ({ windows }) => {
-    const deferredWindows = useDeferredValue(windows);
-    return <WeekChartContent windows={deferredWindows} />;
 };
 
 const styles = StyleSheet.create({
@@ -96,4 +90,4 @@ const styles = StyleSheet.create({
     hour: { minWidth: '25%' },
 });
 
-export default WeekChart;
+export default memo(WeekChart);
