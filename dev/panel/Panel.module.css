@@ -1,4 +1,5 @@
 .panel {
+    --control-height: 30px;
     display: flex;
     flex: none;
     flex-direction: column;
@@ -44,6 +45,7 @@
 
 .drawer {
     composes: panel;
+    --control-height: 44px;
     position: fixed;
     inset: auto 0 0;
     z-index: 2;
@@ -52,6 +54,12 @@
     margin: auto;
     border-radius: 16px 16px 0 0;
     animation: rise var(--pace) var(--glide);
+}
+
+@media (pointer: coarse) {
+    .panel {
+        --control-height: 44px;
+    }
 }
 
 .backdrop {

@@ -1,5 +1,4 @@
 .group {
-    --control-height: 30px;
     display: grid;
     gap: 6px;
     padding: 10px 16px 12px;
@@ -72,10 +71,4 @@ label.row {
 
 .error {
     color: var(--page-warn);
-}
-
-@media (max-width: 799px), (pointer: coarse) {
-    .group {
-        --control-height: 44px;
-    }
 }
